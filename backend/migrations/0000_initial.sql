@@ -8,9 +8,23 @@ CREATE TABLE "accounts" (
 	CONSTRAINT "accounts_authSubject_unique" UNIQUE("auth_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "rate_limit_windows" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"request_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"account_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"salt" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -26,5 +40,6 @@ CREATE TABLE "media_files" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "media_files_account_id_index" ON "media_files" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "media_files_cleanup_index" ON "media_files" USING btree ("status") WHERE "media_files"."status" <> 'stored';
