@@ -8,6 +8,14 @@ CREATE TABLE "accounts" (
 	CONSTRAINT "accounts_authSubject_unique" UNIQUE("auth_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "usage_counters" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"day" date NOT NULL,
+	"ai_requests" integer NOT NULL,
+	"reset_at" timestamp with time zone NOT NULL,
+	"time_zone" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_windows" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"request_count" integer NOT NULL,
@@ -28,6 +36,12 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media_files" (
 	"key" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"account_id" uuid,
@@ -37,9 +51,12 @@ CREATE TABLE "media_files" (
 	"lease_expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "usage_counters" ADD CONSTRAINT "usage_counters_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "subscriptions_account_id_index" ON "subscriptions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "media_files_account_id_index" ON "media_files" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "media_files_cleanup_index" ON "media_files" USING btree ("status") WHERE "media_files"."status" <> 'stored';
