@@ -4,6 +4,7 @@ import { aiStyleSchema } from './account';
 import { errorResponseSchema } from './errors';
 import { languageSchema } from './languages';
 import { BYTES_PER_MEGABYTE } from './limits';
+import { remoteKeySchema } from './media';
 
 // Lengths count UTF-16 code units, as String.length does.
 export const MAX_AI_ITEM_COUNT = 15;
@@ -119,12 +120,13 @@ export type ProposedWord = z.infer<typeof proposedWordSchema>;
 export const extractionSchema = z.object({
   sentences: z.array(z.string()).describe('In reading order. Empty when the image has no text.'),
   words: z.array(proposedWordSchema),
+  isTruncated: z.boolean().describe('True when the model stopped before the end of the text.'),
   usage: aiUsageSchema,
 });
 export type Extraction = z.infer<typeof extractionSchema>;
 
 export const transcriptionRequestSchema = z.object({
-  remoteKey: z.uuid(),
+  remoteKey: remoteKeySchema,
   targetLang: languageSchema,
 });
 export type TranscriptionRequest = z.infer<typeof transcriptionRequestSchema>;
