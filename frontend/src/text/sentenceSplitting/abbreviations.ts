@@ -26,7 +26,8 @@ function createRules(words: Record<keyof AbbreviationRules, string>): Abbreviati
 }
 
 const ENGLISH_RULES = createRules({
-  leading: 'messrs mx Rev Gen Sen Rep Gov Pres Hon Capt Col Lt Sgt Maj Adm Cmdr Fr Mt viz approx',
+  leading:
+    'messrs drs mx Rev Gen Sen Rep Gov Pres Hon Capt Col Lt Sgt Maj Adm Cmdr Fr Mt viz approx',
   ambiguous: `sr bros dept univ assn ave blvd rd ft lb lbs oz al esp incl govt Jan Feb Aug Sep Sept Oct
     Nov Dec Mon Tue Tues Wed Thu Thurs Fri Calif Fla Mass`,
   beforeNumber: 'nos ch chap sec ext est ed eq ref apt pg max min Mar Apr Jun Jul Sat Sun',

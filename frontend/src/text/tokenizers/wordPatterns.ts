@@ -18,3 +18,8 @@ export function createWordSource(letter: string): string {
   const letterRun = `${letter}(?:${letter}|${WORD_EXTENDER})*`;
   return `${WEB_ADDRESS}|${EMAIL_ADDRESS}|${INITIALISM}|${letterRun}(?:(?:${WORD_JOINER})${letterRun})*`;
 }
+
+/** Returns the offset after the code point at `start`. */
+export function getCharacterEnd(text: string, start: number): number {
+  return start + ((text.codePointAt(start) ?? 0) > 0xffff ? 2 : 1);
+}
