@@ -1,8 +1,9 @@
 import type { Account } from '@phrasefinch/contract/account';
+import type { FastifyRequest } from 'fastify';
 
+import { resumeSession } from './sessionRepository';
 import { serializeAccount } from '../accounts/serializeAccount';
 import type { CoreDependencies } from '../coreDependencies';
-import { findSessionAccount } from './sessionRepository';
 import { HttpError } from '../http/errors';
 import type { HttpServer } from '../http/server';
 
@@ -16,6 +17,12 @@ declare module 'fastify' {
   }
 }
 
+export function readBearerToken(request: FastifyRequest): string {
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw new HttpError('unauthorized', 'The Authorization header has no Bearer token');
+  return token;
+}
+
 /** Requires a session on every route that does not set `config.isPublic`. */
 export function registerAuthentication(
   server: HttpServer,
@@ -25,10 +32,9 @@ export function registerAuthentication(
   // preParsing runs before the body is read, so an anonymous upload is refused at once.
   server.addHook('preParsing', async (request) => {
     if (request.is404 || request.routeOptions.config.isPublic) return;
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const now = getNow();
-    const row = token ? await findSessionAccount(database, token, now) : undefined;
-    if (!row) throw new HttpError('unauthorized', 'The Authorization header has no valid token');
+    const row = await resumeSession(database, readBearerToken(request), now);
+    if (!row) throw new HttpError('unauthorized', 'The Bearer token is unknown or expired');
     request.account = serializeAccount(row, now);
   });
 }

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import pg from 'pg';
+
+import { withDatabaseClient } from './connection';
 
 // Resolved through the package, because this module runs from both src/database/ and dist/.
 const MIGRATIONS_DIRECTORY = path.join(
@@ -13,12 +14,8 @@ const MIGRATIONS_DIRECTORY = path.join(
 
 /** Applies pending migrations. An advisory lock lets several processes start at the same time. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  const client = new pg.Client({ connectionString: databaseUrl });
-  await client.connect();
-  try {
+  await withDatabaseClient(databaseUrl, async (client) => {
     await client.query("SELECT pg_advisory_lock(hashtext('phrasefinch_migrations'))");
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
-  } finally {
-    await client.end();
-  }
+  });
 }

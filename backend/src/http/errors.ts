@@ -5,6 +5,8 @@ import {
 } from '@phrasefinch/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { isDatabaseUnavailable } from '../database/errors';
+
 export class HttpError extends Error {
   readonly code: ErrorCode;
   readonly resetAt: Date | undefined;
@@ -20,6 +22,9 @@ export class HttpError extends Error {
 function createErrorResponse(error: FastifyError | HttpError): ErrorResponse {
   if (error instanceof HttpError) {
     return { code: error.code, message: error.message, resetAt: error.resetAt?.toISOString() };
+  }
+  if (isDatabaseUnavailable(error)) {
+    return { code: 'serviceUnavailable', message: 'The database is unavailable' };
   }
   const { statusCode = 500, message } = error;
   if (statusCode === 413) return { code: 'payloadTooLarge', message };
@@ -37,5 +42,6 @@ export function sendError(
   const response = createErrorResponse(error);
   const statusCode = ERROR_STATUS_CODES[response.code];
   if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  else if (error.cause) request.log.warn({ err: error }, 'Request refused');
   void reply.status(statusCode).send(response);
 }

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { userInfo } from 'node:os';
 
-import pg from 'pg';
-
+import { createDatabase, dropDatabase } from '../database/administration';
+import { addDefaultUser } from '../database/connection';
 import { migrateDatabase } from '../database/migrate';
 
 export interface TestDatabase {
@@ -10,28 +9,17 @@ export interface TestDatabase {
   drop: () => Promise<void>;
 }
 
-function createDatabaseUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgres://localhost:5432');
-  url.username ||= process.env.PGUSER ?? userInfo().username;
-  url.pathname = databaseName;
-  return url.href;
-}
-
-async function executeOnServer(statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString: createDatabaseUrl('postgres') });
-  await client.connect();
-  try {
-    await client.query(statement);
-  } finally {
-    await client.end();
-  }
+/** Creates a throwaway database without tables on the server that DATABASE_URL names. */
+export async function createEmptyTestDatabase(): Promise<TestDatabase> {
+  const url = new URL(addDefaultUser(process.env.DATABASE_URL || 'postgres://localhost:5432'));
+  url.pathname = `/phrasefinch_test_${randomUUID().replaceAll('-', '')}`;
+  await createDatabase(url.href);
+  return { url: url.href, drop: () => dropDatabase(url.href) };
 }
 
 /** Creates a migrated throwaway database on the server that DATABASE_URL names. */
 export async function createTestDatabase(): Promise<TestDatabase> {
-  const databaseName = `phrasefinch_test_${randomUUID().replaceAll('-', '')}`;
-  await executeOnServer(`CREATE DATABASE ${databaseName}`);
-  const url = createDatabaseUrl(databaseName);
-  await migrateDatabase(url);
-  return { url, drop: () => executeOnServer(`DROP DATABASE ${databaseName} WITH (FORCE)`) };
+  const testDatabase = await createEmptyTestDatabase();
+  await migrateDatabase(testDatabase.url);
+  return testDatabase;
 }
