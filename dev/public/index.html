@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/favicon.svg" />
+    <link rel="stylesheet" href="/preview.css" />
+  </head>
+  <body>
+    <noscript>The preview needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,58 @@
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+import closeWithGrace from 'close-with-grace';
+
+import { prepareDevDatabase } from './devDatabase';
+import { spawnExpoCli } from './expoCli';
+import { formatInstructions } from './instructions';
+import { readRunnerOptions } from './options';
+import { startDevServers } from '../server/startDevServers';
+
+const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/phrasefinch_dev';
+const MEDIA_DIRECTORY = fileURLToPath(new URL('../../.data/media', import.meta.url));
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+async function startDevelopment(): Promise<void> {
+  const options = await readRunnerOptions();
+  const { isOnLan, ports } = options;
+  const databaseUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  await prepareDevDatabase(databaseUrl, options);
+
+  const servers = await startDevServers({
+    databaseUrl,
+    mediaDirectory: MEDIA_DIRECTORY,
+    ports,
+    host: isOnLan ? '0.0.0.0' : undefined,
+    environment: process.env,
+  });
+
+  // Expo inlines EXPO_PUBLIC_ variables into the dev app.
+  process.env.EXPO_PUBLIC_DEV_API_PORT = String(ports.api);
+  process.env.EXPO_PUBLIC_DEV_CONTROL_PORT = String(ports.control);
+  const hostFlag = isOnLan ? '--lan' : '--localhost';
+  const expo = spawnExpoCli(['start', '--web', '--port', String(ports.app), hostFlag]);
+  const expoExit = once(expo, 'exit');
+
+  const shutdown = closeWithGrace(
+    // npm and tsx each forward Ctrl-C, so a second signal is not a request to abort.
+    { delay: SHUTDOWN_TIMEOUT_MS, logger: false, onSecondSignal: () => undefined },
+    async ({ err }) => {
+      if (err) console.error(err);
+      expo.kill();
+      await Promise.all([expoExit, servers.close()]);
+      if (expo.exitCode) process.exit(expo.exitCode);
+    },
+  );
+  console.log(formatInstructions(options));
+
+  await expoExit;
+  shutdown.close();
+}
+
+try {
+  await startDevelopment();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+}

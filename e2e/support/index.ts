@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+
+export * from './appState';
+export { createDirection } from './directions';
+export { test } from './fixtures';
+export { getLatestCode, makeAccountPaid, signIn, signInAsDemo } from './session';
+export * from './touch';
