@@ -7,6 +7,9 @@ import { convertModelError, createOpenAiClient } from './openAiClient';
 import { createReasoningFilter } from './reasoningFilter';
 import { HttpError } from '../http/errors';
 
+/** Servers have several names for a normal end, so the failures are listed instead. */
+const FAILURE_FINISH_REASONS = ['abort', 'error', 'content_filter'];
+
 export interface ChatRequest {
   purpose: AiStyle | 'vision' | 'questions';
   messages: OpenAI.ChatCompletionMessageParam[];
@@ -46,7 +49,7 @@ async function* streamReply(
     for await (const chunk of await client.chat.completions.create(body, { signal })) {
       const choice = chunk.choices[0];
       const delta: Delta = choice?.delta ?? {};
-      finishReason ??= choice?.finish_reason;
+      finishReason ||= choice?.finish_reason;
       // A chunk that only announces the role does not show that the model is generating.
       if (!delta.content && !delta.reasoning && !delta.reasoning_content) continue;
 
@@ -61,7 +64,7 @@ async function* streamReply(
     }
     // The SDK ends the loop silently on an abort, on a stream that stops early (Ollama's failure)
     // and on the "error:" lines of older llama.cpp builds. None has a finish_reason.
-    if (finishReason !== 'stop' && finishReason !== 'length') {
+    if (!finishReason || FAILURE_FINISH_REASONS.includes(finishReason)) {
       throw new HttpError('modelFailed', `The reply ended with finish_reason ${finishReason}`);
     }
     if (!hasText) throw new HttpError('modelFailed', 'The reply has no text');

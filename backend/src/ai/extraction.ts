@@ -5,12 +5,12 @@ import {
   type ProposedWord,
 } from '@phrasefinch/contract/ai';
 import type { Language } from '@phrasefinch/contract/languages';
-import { fileTypeFromBuffer } from 'file-type';
 import { z } from 'zod';
 
 import { findSpan } from './findSpan';
 import { parseValidEntries } from './structuredOutput';
 import { HttpError } from '../http/errors';
+import { CONTENT_SAMPLE_BYTES, detectContentType } from '../media/contentType';
 
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
@@ -26,7 +26,7 @@ const wordSchema = z.object({
 /** Returns a data URL whose media type comes from the file's content. */
 export async function createImageDataUrl(base64: string): Promise<string> {
   const bytes = Buffer.from(base64, 'base64');
-  const mediaType = (await fileTypeFromBuffer(bytes))?.mime ?? 'unrecognized data';
+  const mediaType = await detectContentType(bytes.subarray(0, CONTENT_SAMPLE_BYTES));
   if (!IMAGE_TYPES.includes(mediaType)) {
     const message = `image must be a JPEG, PNG or WebP file in base64, received ${mediaType}`;
     throw new HttpError('unsupportedMediaType', message);
