@@ -1,0 +1,37 @@
+import type { PartOfSpeech } from '@phrasefinch/contract/dictionary';
+
+import type { Word } from '../phrases/words';
+
+/** A key under which the tapped text may be listed. */
+export interface Candidate {
+  key: string;
+  penalty: number;
+  partOfSpeech?: PartOfSpeech;
+}
+
+/** The key of a longer expression, in a language without spaces. */
+export interface PhraseCandidate {
+  key: string;
+  followingLength: number;
+}
+
+/** What to search for, given a headword and the text after it. */
+export interface Analysis {
+  candidates: Candidate[];
+  phraseCandidates?: PhraseCandidate[];
+  /** In a spaced language: the keys of the first word, and the words after it. */
+  phraseStart?: { firstWordKeys: string[]; words: Word[] };
+}
+
+/** The longest text, in characters, that is split into parts or extended to a phrase. */
+export const MAX_COMPOUND_LENGTH = 12;
+
+/** Lists the proper prefixes of key, the longest first and least penalized. */
+export function listPrefixCandidates(key: string, penaltyStep: number): Candidate[] {
+  const characters = Array.from(key);
+  const maxLength = Math.min(characters.length - 1, MAX_COMPOUND_LENGTH);
+  return Array.from({ length: maxLength }, (_, index) => ({
+    key: characters.slice(0, maxLength - index).join(''),
+    penalty: index * penaltyStep,
+  }));
+}

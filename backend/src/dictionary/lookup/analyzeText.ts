@@ -1,0 +1,58 @@
+import { isSpacedLanguage, type Language } from '@phrasefinch/contract/languages';
+
+import {
+  type Analysis,
+  type Candidate,
+  listPrefixCandidates,
+  MAX_COMPOUND_LENGTH,
+} from './analysis';
+import { analyzeEuropean, listEuropeanFallbacks } from './european';
+import { analyzeJapanese } from './japanese';
+import { analyzeKorean } from './korean';
+import { isChinese } from '../chineseScripts';
+import { createLookupKey } from '../lookupKey';
+import { MISMATCH_PENALTY } from '../scores';
+
+/** One more character too often spells an unrelated word: 研究 before 生命 is not 研究生. */
+const MIN_CHINESE_EXTENSION_LENGTH = 2;
+const SENTENCE_END_PATTERN = /[.!?。！？]/;
+
+function analyzeChinese(headword: string, followingText: string): Analysis {
+  const context = /^[\p{L}，]*/u.exec(followingText.slice(0, MAX_COMPOUND_LENGTH))?.[0] ?? '';
+  const phraseCandidates = [];
+  for (let length = MIN_CHINESE_EXTENSION_LENGTH; length <= context.length; length++) {
+    const key = createLookupKey(headword + context.slice(0, length));
+    phraseCandidates.push({ key, followingLength: length });
+  }
+  return { candidates: [{ key: createLookupKey(headword), penalty: 0 }], phraseCandidates };
+}
+
+export async function analyzeText(
+  language: Language,
+  headword: string,
+  followingText: string,
+): Promise<Analysis> {
+  const [restOfSentence = ''] = followingText.split(SENTENCE_END_PATTERN, 1);
+  if (language === 'ja') return analyzeJapanese(headword, restOfSentence);
+  if (isChinese(language)) return analyzeChinese(headword, restOfSentence);
+  if (language === 'ko') return analyzeKorean(headword, restOfSentence);
+  return analyzeEuropean(language, headword, restOfSentence);
+}
+
+/** Lists the parts and guessed stems to try when nothing is listed under the analysis's keys. */
+export function listFallbackCandidates(language: Language, headword: string): Candidate[] {
+  const key = createLookupKey(headword).replace(/^\p{P}+|\p{P}+$/gu, '');
+  if (key === '') return [];
+  const wholeText = { key, penalty: 0 };
+  if (isSpacedLanguage(language) && language !== 'ko') {
+    return [wholeText, ...listEuropeanFallbacks(language, key)];
+  }
+  if (key.includes(' ')) return [wholeText];
+  // A counter follows its number: 3개 and 50周年 are listed as 개 and 周年.
+  const word = key.replace(/^[\d.,]+(?=\p{L})/u, '');
+  const prefixes = listPrefixCandidates(word, MISMATCH_PENALTY).map((prefix) => ({
+    ...prefix,
+    penalty: prefix.penalty + MISMATCH_PENALTY,
+  }));
+  return [{ key: word, penalty: 0 }, ...prefixes];
+}

@@ -1,0 +1,118 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import type { PartOfSpeech } from '@phrasefinch/contract/dictionary';
+import kuromoji, { type IpadicFeatures, type Tokenizer } from 'kuromoji';
+
+import {
+  type Analysis,
+  type Candidate,
+  MAX_COMPOUND_LENGTH,
+  type PhraseCandidate,
+} from './analysis';
+import { createLookupKey } from '../lookupKey';
+import { INFLECTION_PENALTY, MISMATCH_PENALTY } from '../scores';
+
+const PARTS_OF_SPEECH: Record<string, PartOfSpeech> = {
+  動詞: 'verb',
+  形容詞: 'adjective',
+  助詞: 'particle',
+};
+const POTENTIAL_ENDINGS = 'えけげせてねべめれ';
+const PLAIN_ENDINGS = 'うくぐすつぬぶむる';
+
+let tokenizerPromise: Promise<Tokenizer<IpadicFeatures>> | undefined;
+
+/** Takes about a second and 220 MB, so a server with no learner of Japanese never calls it. */
+function loadTokenizer(): Promise<Tokenizer<IpadicFeatures>> {
+  const packagePath = createRequire(import.meta.url).resolve('kuromoji/package.json');
+  const builder = kuromoji.builder({ dicPath: path.join(path.dirname(packagePath), 'dict') });
+  return promisify(builder.build.bind(builder))();
+}
+
+function getBaseForm(token: IpadicFeatures): string {
+  return token.basic_form === '*' ? token.surface_form : token.basic_form;
+}
+
+function isEnding({ pos, pos_detail_1: detail, surface_form: surface }: IpadicFeatures): boolean {
+  return (
+    pos === '助動詞' ||
+    (pos === '動詞' && detail === '接尾') ||
+    (detail === '接続助詞' && ['て', 'で', 'ば'].includes(surface))
+  );
+}
+
+function isContentWord(token: IpadicFeatures): boolean {
+  return !isEnding(token) && token.pos !== '助詞' && token.pos_detail_1 !== '非自立';
+}
+
+/** IPADIC lists potential verbs such as 話せる as lemmas, and dictionaries mostly do not. */
+function findPlainVerb(key: string): string | undefined {
+  const plainEnding = PLAIN_ENDINGS[POTENTIAL_ENDINGS.indexOf(key.at(-2) ?? 'る')];
+  return plainEnding && key.endsWith('る') ? key.slice(0, -2) + plainEnding : undefined;
+}
+
+/** Lists each run of tokens from the start, its last token in base form: 食べる for 食べました. */
+function listLemmaCandidates(tokens: IpadicFeatures[]): Candidate[] {
+  let prefix = '';
+  return tokens.flatMap((token, index) => {
+    const key = createLookupKey(prefix + getBaseForm(token));
+    prefix += token.surface_form;
+    const droppedWords = tokens.slice(index + 1).filter(isContentWord);
+    if (droppedWords.some((word) => word.basic_form !== 'する')) return [];
+    const penalty = droppedWords.length * INFLECTION_PENALTY;
+    const partOfSpeech = index === 0 ? PARTS_OF_SPEECH[token.pos] : undefined;
+    const plainVerb = token.pos === '動詞' ? findPlainVerb(key) : undefined;
+    const candidates: Candidate[] = [{ key, penalty, partOfSpeech }];
+    if (plainVerb) candidates.push({ key: plainVerb, penalty: MISMATCH_PENALTY, partOfSpeech });
+    return candidates;
+  });
+}
+
+function listPhraseCandidates(headword: string, tokens: IpadicFeatures[]): PhraseCandidate[] {
+  let prefix = headword;
+  let hasContentWord = false;
+  return tokens.flatMap((token, index) => {
+    const baseText = prefix + getBaseForm(token);
+    prefix += token.surface_form;
+    // Without this, 今日 before the particle は would be offered as the greeting 今日は.
+    hasContentWord ||= isContentWord(token);
+    if (!hasContentWord) return [];
+    let followingLength = prefix.length - headword.length;
+    for (const nextToken of token.conjugated_type === '*' ? [] : tokens.slice(index + 1)) {
+      if (!isEnding(nextToken)) break;
+      followingLength += nextToken.surface_form.length;
+    }
+    return [prefix, baseText].map((text) => ({ key: createLookupKey(text), followingLength }));
+  });
+}
+
+/** Returns the index of the token that starts at offset, or -1 if offset is inside a token. */
+function findTokenIndex(tokens: IpadicFeatures[], offset: number): number {
+  let length = 0;
+  const lastIndex = tokens.findIndex((token) => (length += token.surface_form.length) >= offset);
+  return length === offset ? lastIndex + 1 : -1;
+}
+
+export async function analyzeJapanese(headword: string, followingText: string): Promise<Analysis> {
+  const tokenizer = await (tokenizerPromise ??= loadTokenizer());
+  // kuromoji throws on NUL and on some surrogate sequences.
+  const word = headword.replace(/[\p{C}\u{10000}-\u{10ffff}]/gu, '〓');
+  const context = /^[\p{L}\p{N}]*/u.exec(followingText.slice(0, MAX_COMPOUND_LENGTH))?.[0] ?? '';
+  const safeContext = context.replace(/[\u{10000}-\u{10ffff}].*/u, '');
+
+  const tokens = tokenizer.tokenize(word + safeContext);
+  const splitIndex = findTokenIndex(tokens, word.length);
+  const wordTokens = splitIndex > 0 ? tokens.slice(0, splitIndex) : tokenizer.tokenize(word);
+  const followingTokens =
+    splitIndex > 0 ? tokens.slice(splitIndex) : tokenizer.tokenize(safeContext);
+
+  const lemmaCandidates = listLemmaCandidates(wordTokens);
+  const key = createLookupKey(headword);
+  const isLemma = lemmaCandidates.some((candidate) => candidate.key === key);
+  return {
+    candidates: isLemma ? lemmaCandidates : [{ key, penalty: 0 }, ...lemmaCandidates],
+    phraseCandidates: listPhraseCandidates(word, followingTokens),
+  };
+}

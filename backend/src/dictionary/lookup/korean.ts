@@ -1,0 +1,64 @@
+import type { PartOfSpeech } from '@phrasefinch/contract/dictionary';
+import { Garu, type POS, type Token } from 'garu-ko';
+
+import type { Analysis, Candidate } from './analysis';
+import { createLookupKey } from '../lookupKey';
+import { splitWords } from '../phrases/words';
+import { INFLECTION_PENALTY, MISMATCH_PENALTY } from '../scores';
+
+/** Korean idioms are short, and each word after the first costs an analysis. */
+const MAX_FOLLOWING_WORD_COUNT = 3;
+const PREDICATE_TAGS = new Set<POS>(['VV', 'VA', 'VX', 'VCN', 'XSV', 'XSA']);
+/** Particles, endings and the copula, which attach to a word without changing its entry. */
+const GRAMMATICAL_TAG_PATTERN = /^(?:J|E|VCP)/;
+const PARTS_OF_SPEECH: Partial<Record<POS, PartOfSpeech>> = {
+  NNG: 'noun',
+  NNB: 'noun',
+  NP: 'pronoun',
+  VV: 'verb',
+  VA: 'adjective',
+  MAG: 'adverb',
+  MM: 'determiner',
+};
+
+let analyzerPromise: Promise<Garu> | undefined;
+
+/** Lists the runs of morphemes from the start, longest first: 공부하다, then 공부, for 공부했어요. */
+function listLemmaCandidates(analyzer: Garu, key: string): Candidate[] {
+  const morphemes: Token[] = [analyzer.analyze(key)].flat()[0]?.tokens ?? [];
+  const stemLength = morphemes.findIndex(({ pos }) => GRAMMATICAL_TAG_PATTERN.test(pos));
+  const stem = stemLength > 0 ? morphemes.slice(0, stemLength) : morphemes;
+  let prefix = '';
+  return stem
+    .map(({ text, pos }, index) => {
+      prefix += text;
+      return {
+        key: createLookupKey(PREDICATE_TAGS.has(pos) ? `${prefix}다` : prefix),
+        penalty: (stem.length - 1 - index) * MISMATCH_PENALTY,
+        partOfSpeech: index === 0 ? PARTS_OF_SPEECH[pos] : undefined,
+      };
+    })
+    .reverse();
+}
+
+export async function analyzeKorean(headword: string, followingText: string): Promise<Analysis> {
+  const analyzer = await (analyzerPromise ??= Garu.load());
+  const key = createLookupKey(headword);
+  const headwordWordCount = key.split(' ').length;
+  const [firstWord, ...words] = splitWords('ko', headword + followingText).slice(
+    0,
+    headwordWordCount + MAX_FOLLOWING_WORD_COUNT,
+  );
+  for (const word of words) {
+    const [lemma] = listLemmaCandidates(analyzer, word.keys.join(''));
+    if (lemma) word.keys.push(lemma.key);
+  }
+  const lemmaCandidates = headwordWordCount === 1 ? listLemmaCandidates(analyzer, key) : [];
+  const isLemma = lemmaCandidates.some((candidate) => candidate.key === key);
+  return {
+    candidates: isLemma
+      ? lemmaCandidates
+      : [{ key, penalty: INFLECTION_PENALTY }, ...lemmaCandidates],
+    phraseStart: { firstWordKeys: firstWord?.keys ?? [], words },
+  };
+}
