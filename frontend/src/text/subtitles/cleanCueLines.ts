@@ -4,9 +4,10 @@ import { decodeHTMLStrict } from 'entities/decode';
 const ANGLE_BRACKETS = /(<[^<>]*>)/;
 /** Only classes and attributes may follow the name, so "<I wonder>" and "a<b and c>d" are dialogue. */
 const FORMATTING_TAG =
-  /^<\s*(\/?)\s*(a|b|big|br|c|div|em|font|i|lang|p|rb|rp|rt|ruby|s|small|span|strike|strong|sub|sup|u|v)(?:\.[^\s<>]*)?(?:\s+[\w-]+\s*=[^<>]*|\s*\/?)>$/i;
+  /^<\s*(?:(\/)\s*)?(a|b|big|br|c|div|em|font|i|lang|p|rb|rp|rt|ruby|s|small|span|strike|strong|sub|sup|u|v)(?:\.[^\s<>]*)?(?:\s+[\w-]+\s*=[^<>]*|\s*\/?)>$/i;
 const ANNOTATED_TAG = /^<(?:v|lang|font)(?:\.[^\s<>]*)?\s[^<>]*>$/;
-const TIMESTAMP_TAG = /^<(?:\d+:)?\d+:\d+[.,]\d+>$/;
+const TIMESTAMP_TAG = /^<\s*(?:\d+:)?\d+:\d+[.,]\d+\s*>$/;
+const RUBY_TAG = /<ruby/i;
 
 /** A SubStation Alpha override block, with the text that it applies to. */
 const OVERRIDE_BLOCK = /\{(\\[^{}]*)\}([^{]*)/g;
@@ -20,6 +21,7 @@ const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|[\u200b\u200e\u200f\u202a-\u202e\u2066
 const SPACE_RUN = /[^\S\u3000]{2,}|[^\S \u3000]/g;
 
 function removeTags(text: string): string {
+  const hasRuby = RUBY_TAG.test(text);
   let plainText = '';
   let isRubyReading = false;
   for (const piece of text.split(ANGLE_BRACKETS)) {
@@ -27,7 +29,7 @@ function removeTags(text: string): string {
     if (tag) {
       const name = tag[2]?.toLowerCase();
       if (name === 'br') plainText += '\n';
-      else if (name === 'rt' || name === 'rp') isRubyReading = !tag[1];
+      else if (name === 'rt' || name === 'rp') isRubyReading = hasRuby && !tag[1];
       else if (name === 'ruby' || name === 'rb') isRubyReading = false;
     } else if (!isRubyReading && !TIMESTAMP_TAG.test(piece) && !ANNOTATED_TAG.test(piece)) {
       plainText += piece;

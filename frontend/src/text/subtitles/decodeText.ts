@@ -1,10 +1,21 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 
 /**
- * Decodes a text file in any encoding of the WHATWG Encoding Standard. Hermes's own TextDecoder
- * reads UTF-8 only. The library loads each East Asian table when a file first needs it.
+ * chardet's score for valid UTF-8 with up to three non-ASCII characters. Its letter statistics can
+ * rank ISO-8859-1 higher, which would read a file's only "café" as "cafÃ©".
+ */
+const VALID_UTF8_CONFIDENCE = 80;
+
+/**
+ * Decodes a text file in its detected encoding. Hermes's own TextDecoder reads UTF-8 only.
+ * The library loads its East Asian tables when a file first needs them.
  */
 export function decodeText(bytes: Uint8Array): string {
-  return legacyHookDecode(bytes, normalizeEncoding(detect(bytes) ?? '') ?? 'utf-8');
+  const matches = analyse(bytes);
+  const match =
+    matches.find(
+      ({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE,
+    ) ?? matches[0];
+  return legacyHookDecode(bytes, normalizeEncoding(match?.name ?? '') ?? 'utf-8');
 }

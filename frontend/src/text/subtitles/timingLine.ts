@@ -9,7 +9,7 @@ export interface Timing {
 const TIMESTAMP = String.raw`(?:(\d{1,4})[:：] ?)?(\d{1,3})[:：] ?(\d{1,2})(?:[,.:，] ?(\d{1,9}))?`;
 const ARROW = String.raw`(?:[-–—][-–— ]{0,3}(?:>|&gt;)|→)`;
 const TIMING_LINE = new RegExp(
-  String.raw`^(?:\d+\s+)?${TIMESTAMP}\s*${ARROW}\s*${TIMESTAMP}(?!\S)`,
+  String.raw`^(?:\d+\s+)?${TIMESTAMP}\s*${ARROW}\s*${TIMESTAMP}(?=\s|$|[a-z]+:)`,
 );
 const START_GROUP_INDEX = 1;
 const END_GROUP_INDEX = 5;
