@@ -7,6 +7,7 @@ import { readMediaFile, type MediaStoreDependencies } from './service';
 import { HttpError } from '../http/errors';
 
 const UNSATISFIABLE_RANGE = -1;
+const SUFFIX_RANGE = /^bytes=-(\d+)$/;
 
 /** These keep a browser from running a stored file as a page or a script, whatever it holds. */
 const PASSIVE_CONTENT_HEADERS = {
@@ -28,6 +29,9 @@ function selectRange(
   const ifRange = headers['if-range'];
   if (method !== 'GET' || !headers.range?.startsWith('bytes=')) return undefined;
   if (ifRange !== undefined && ifRange !== createEntityTag(file)) return undefined;
+
+  // A suffix longer than the file means the whole file, but range-parser rejects it.
+  if (Number(SUFFIX_RANGE.exec(headers.range)?.[1]) > file.sizeBytes) return undefined;
 
   const ranges = parseRange(file.sizeBytes, headers.range, { combine: true });
   if (ranges === UNSATISFIABLE_RANGE) return 'unsatisfiable';

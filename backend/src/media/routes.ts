@@ -7,14 +7,13 @@ import {
   mediaUploadResponseSchema,
 } from '@phrasefinch/contract/media';
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
 
 import { deleteMediaFile, scheduleMediaCleanup } from './cleanup';
 import { sendMediaFile } from './download';
 import { getMediaFile } from './service';
 import { storeUpload, type MediaDependencies } from './upload';
 import { HttpError } from '../http/errors';
-import type { HttpServer } from '../http/server';
+import { NO_CONTENT_RESPONSE, type HttpServer } from '../http/server';
 
 // storeUpload limits the size itself: the parser would truncate the file and go on reading.
 const MULTIPART_LIMITS = { fileSize: Infinity, files: 1, fields: 10, fieldSize: 1_024 };
@@ -85,7 +84,7 @@ export function registerMediaRoutes(server: HttpServer, dependencies: MediaDepen
       schema: {
         summary: 'Delete a media file',
         params: mediaParamsSchema,
-        response: { 204: z.undefined() },
+        response: NO_CONTENT_RESPONSE,
       },
     },
     async (request, reply) => {

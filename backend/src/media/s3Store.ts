@@ -1,26 +1,53 @@
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 
 import {
   AbortMultipartUploadCommand,
+  CompleteMultipartUploadCommand,
+  CreateMultipartUploadCommand,
   DeleteObjectCommand,
   GetObjectCommand,
   ListMultipartUploadsCommand,
   NoSuchKey,
   S3Client,
+  UploadPartCommand,
+  type CompletedPart,
 } from '@aws-sdk/client-s3';
-import { Upload } from '@aws-sdk/lib-storage';
 
 import type { MediaStore } from './mediaStore';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const SOCKET_TIMEOUT_MS = 60_000;
+/** The smallest size that S3 accepts for any part but the last. */
+const PART_BYTES = 5 * 1024 * 1024;
 
-export interface S3Options {
+interface S3Options {
   endpoint: string;
   region: string;
   bucket: string;
   forcePathStyle: boolean;
   credentials: { accessKeyId: string; secretAccessKey: string };
+}
+
+/**
+ * Yields every part in the same buffer, valid until the next part is requested. The SDK's Upload
+ * class allocates a buffer for each part, which raises the peak memory of an upload over 50 MB.
+ */
+async function* readParts(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+  const part = Buffer.alloc(PART_BYTES);
+  let partLength = 0;
+  for await (const chunk of chunks) {
+    let chunkOffset = 0;
+    while (chunkOffset < chunk.length) {
+      const copiedBytes = chunk.copy(part, partLength, chunkOffset);
+      chunkOffset += copiedBytes;
+      partLength += copiedBytes;
+      if (partLength === PART_BYTES) {
+        yield part;
+        partLength = 0;
+      }
+    }
+  }
+  if (partLength > 0) yield part.subarray(0, partLength);
 }
 
 export function createS3Store({ bucket, ...clientOptions }: S3Options): MediaStore {
@@ -42,10 +69,23 @@ export function createS3Store({ bucket, ...clientOptions }: S3Options): MediaSto
 
   return {
     async write(key, chunks) {
-      const body = Readable.from(chunks, { objectMode: false });
-      const params = { Bucket: bucket, Key: key, Body: body };
-      // queueSize 1 keeps one 5 MiB part in memory for each upload.
-      await new Upload({ client, params, queueSize: 1 }).done();
+      const target = { Bucket: bucket, Key: key };
+      const { UploadId } = await client.send(new CreateMultipartUploadCommand(target));
+      const parts: CompletedPart[] = [];
+      for await (const part of readParts(chunks)) {
+        const PartNumber = parts.length + 1;
+        const { ETag } = await client.send(
+          new UploadPartCommand({ ...target, UploadId, PartNumber, Body: part }),
+        );
+        parts.push({ PartNumber, ETag });
+      }
+      await client.send(
+        new CompleteMultipartUploadCommand({
+          ...target,
+          UploadId,
+          MultipartUpload: { Parts: parts },
+        }),
+      );
     },
 
     async read(key, range) {

@@ -1,0 +1,4 @@
+import { createTestDirectory } from './testing/mediaTestServer';
+import { defineStoreTests } from './testing/storeSuite';
+
+defineStoreTests(createTestDirectory);

@@ -1,0 +1,4 @@
+import { startSeaweedServer } from './testing/seaweedServer';
+import { defineStoreTests } from './testing/storeSuite';
+
+defineStoreTests(startSeaweedServer);
