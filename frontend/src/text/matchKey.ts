@@ -10,7 +10,7 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]|\p{Variation_Sel
 const WHITESPACE = /\s+/g;
 // NFKC has already turned "…" into three periods.
 const ELLIPSIS = /\.{3,}/;
-const TEXT_INSIDE_PUNCTUATION = /[\p{L}\p{N}](?:.*[\p{L}\p{N}\p{M}])?/u;
+const TEXT_INSIDE_PUNCTUATION = /[\p{L}\p{N}\p{M}](?:.*[\p{L}\p{N}\p{M}])?/u;
 // Latin, Greek and Cyrillic accents only: kana voicing marks are outside this block.
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
@@ -26,7 +26,9 @@ function foldUnicode(text: string): string {
 
 /** Folds width, Unicode form, apostrophes, spaces and, except in German, case. Trims nothing. */
 export function foldText(text: string, language: Language): string {
-  const foldedText = foldUnicode(text).replace(WHITESPACE, isSpacedLanguage(language) ? ' ' : '');
+  const foldedText = isSpacedLanguage(language)
+    ? foldUnicode(text).replace(WHITESPACE, ' ')
+    : foldUnicode(text.replace(WHITESPACE, ''));
   return language === 'de' ? foldedText : foldedText.toLowerCase();
 }
 

@@ -1,13 +1,12 @@
 import { isSpacedLanguage, type Language } from '@phrasefinch/contract/languages';
 
+import { foldSentence, type FoldedSentence } from './matching/foldedSentence';
+import { selectMatches, type SurfaceMatch } from './matching/selectMatches';
 import { foldText } from './matchKey';
 import { GAP_SEPARATOR, type TextRange } from './ranges';
 import { splitIntoCharacters, tokenizeSentence, type Token } from './tokens';
 
-export interface SurfaceMatch {
-  matchKey: string;
-  ranges: TextRange[];
-}
+export type { SurfaceMatch };
 
 export interface SurfaceMatcher {
   addKey(matchKey: string): void;
@@ -19,102 +18,17 @@ export interface SurfaceMatcher {
   findMatches(sentence: string, tokens?: readonly Token[]): SurfaceMatch[];
 }
 
-/** A sentence folded like a match key, with the offsets in `text` where a match may start or end. */
-interface FoldedSentence {
-  text: string;
-  sourceStartByStart: Map<number, number>;
-  sourceEndByEnd: Map<number, number>;
+/** A part of a key, found in a sentence. A key without gaps has one part. */
+interface Occurrence {
+  part: string;
+  range: TextRange;
 }
 
-/** Keys are indexed by this many leading characters, so most offsets need a single lookup. */
+/** A trie over the parts of keys with gaps. */
+type PatternTrie = Map<string, PatternTrie>;
+
+/** Parts are indexed by this many leading characters, which rules out most offsets at once. */
 const PREFIX_LENGTH = 2;
-const TRAILING_PUNCTUATION = /[.'/]$/;
-// One or two kana occur inside too many unrelated words to be matched there.
-const SHORT_KANA_KEY = /^[ぁ-ー]{1,2}$/;
-
-function foldSentence(
-  sentence: string,
-  units: readonly Token[],
-  language: Language,
-): FoldedSentence {
-  const sourceStartByStart = new Map<number, number>();
-  const sourceEndByEnd = new Map<number, number>();
-  let text = '';
-  let previousEnd = 0;
-  for (const unit of units) {
-    if (unit.start > previousEnd) {
-      text += foldText(sentence.slice(previousEnd, unit.start), language);
-    }
-    const foldedUnit = foldText(unit.text, language);
-    sourceStartByStart.set(text.length, unit.start);
-    text += foldedUnit;
-    sourceEndByEnd.set(text.length, unit.end);
-    // The keys of "U.S." and "l'" end before their punctuation.
-    if (TRAILING_PUNCTUATION.test(foldedUnit)) sourceEndByEnd.set(text.length - 1, unit.end);
-    previousEnd = unit.end;
-  }
-  return { text, sourceStartByStart, sourceEndByEnd };
-}
-
-/** Returns the source ranges of `parts`, each after the one before, or null if one is missing. */
-function findParts(folded: FoldedSentence, parts: string[], start: number): TextRange[] | null {
-  const ranges: TextRange[] = [];
-  let offset = start;
-  for (const part of parts) {
-    let range: TextRange | undefined;
-    while (!range) {
-      const index = folded.text.indexOf(part, offset);
-      if (index === -1 || part === '') return null;
-      const sourceStart = folded.sourceStartByStart.get(index);
-      const sourceEnd = folded.sourceEndByEnd.get(index + part.length);
-      if (sourceStart !== undefined && sourceEnd !== undefined) {
-        range = { start: sourceStart, end: sourceEnd };
-      }
-      offset = index + (range ? part.length : 1);
-    }
-    ranges.push(range);
-  }
-  return ranges;
-}
-
-function getStart({ ranges }: SurfaceMatch): number {
-  return ranges[0]?.start ?? 0;
-}
-
-/** Drops the candidates that overlap a better one: a longer key, then whole words, then smaller gaps. */
-function selectMatches(
-  candidates: SurfaceMatch[],
-  tokens: readonly Token[],
-  sentenceLength: number,
-): SurfaceMatch[] {
-  const tokenStarts = new Set(tokens.map(({ start }) => start));
-  const tokenEnds = new Set(tokens.map(({ end }) => end));
-  const rankedCandidates = candidates
-    .map((match) => ({
-      match,
-      length: match.ranges.reduce((sum, { start, end }) => sum + end - start, 0),
-      extent: (match.ranges[match.ranges.length - 1]?.end ?? 0) - getStart(match),
-      isAligned: match.ranges.every(
-        ({ start, end }) => tokenStarts.has(start) && tokenEnds.has(end),
-      ),
-    }))
-    .filter(({ match, isAligned }) => isAligned || !SHORT_KANA_KEY.test(match.matchKey))
-    .sort(
-      (first, second) =>
-        second.length - first.length ||
-        Number(second.isAligned) - Number(first.isAligned) ||
-        first.extent - second.extent,
-    );
-
-  const coverage = new Uint8Array(sentenceLength);
-  const matches: SurfaceMatch[] = [];
-  for (const { match } of rankedCandidates) {
-    if (match.ranges.some(({ start, end }) => coverage.subarray(start, end).includes(1))) continue;
-    for (const { start, end } of match.ranges) coverage.fill(1, start, end);
-    matches.push(match);
-  }
-  return matches.sort((first, second) => getStart(first) - getStart(second));
-}
 
 /**
  * Creates an index of `matchKeys` whose search time does not grow with their number. Matches are
@@ -124,50 +38,91 @@ export function createSurfaceMatcher(
   matchKeys: Iterable<string>,
   language: Language,
 ): SurfaceMatcher {
-  const contiguousKeys = new Set<string>();
-  const patternsByFirstPart = new Map<string, Map<string, string[]>>();
-  // removeKey leaves these lengths: a stale one costs a failed lookup and matches nothing.
-  const lengthsByPrefix = new Map<string, Set<number>>();
+  // `keys` alone decides what matches, so removeKey need not prune the three indexes after it.
+  const keys = new Set<string>();
+  const partLengthsByPrefix = new Map<string, number[]>();
+  const patternParts = new Set<string>();
+  const patternTrie: PatternTrie = new Map();
+  const foldedUnits = new Map<string, string>();
+
+  function indexPart(part: string): void {
+    const prefix = part.slice(0, PREFIX_LENGTH);
+    const lengths = partLengthsByPrefix.get(prefix);
+    if (!lengths) partLengthsByPrefix.set(prefix, [part.length]);
+    else if (!lengths.includes(part.length)) lengths.push(part.length);
+  }
+
+  function indexPattern(parts: string[]): void {
+    let node = patternTrie;
+    for (const part of parts) {
+      const child: PatternTrie = node.get(part) ?? new Map();
+      node.set(part, child);
+      node = child;
+      patternParts.add(part);
+      indexPart(part);
+    }
+  }
 
   function addKey(matchKey: string): void {
-    const firstPart = getFirstPart(matchKey);
-    if (firstPart === matchKey) {
-      contiguousKeys.add(matchKey);
-    } else {
-      const patterns = patternsByFirstPart.get(firstPart) ?? new Map<string, string[]>();
-      patternsByFirstPart.set(firstPart, patterns.set(matchKey, matchKey.split(GAP_SEPARATOR)));
-    }
-    const prefix = firstPart.slice(0, PREFIX_LENGTH);
-    const lengths = lengthsByPrefix.get(prefix);
-    if (lengths) lengths.add(firstPart.length);
-    else lengthsByPrefix.set(prefix, new Set([firstPart.length]));
+    keys.add(matchKey);
+    if (matchKey.includes(GAP_SEPARATOR)) indexPattern(matchKey.split(GAP_SEPARATOR));
+    else indexPart(matchKey);
   }
 
   function removeKey(matchKey: string): void {
-    contiguousKeys.delete(matchKey);
-    patternsByFirstPart.get(getFirstPart(matchKey))?.delete(matchKey);
+    keys.delete(matchKey);
   }
 
-  function findCandidates(folded: FoldedSentence): SurfaceMatch[] {
-    const candidates: SurfaceMatch[] = [];
-    folded.sourceStartByStart.forEach((sourceStart, start) => {
-      function collectKeysOfLength(length: number): void {
-        const sourceEnd = folded.sourceEndByEnd.get(start + length);
-        if (sourceEnd === undefined) return;
-        const text = folded.text.slice(start, start + length);
-        if (contiguousKeys.has(text)) {
-          candidates.push({ matchKey: text, ranges: [{ start: sourceStart, end: sourceEnd }] });
-        }
-        patternsByFirstPart.get(text)?.forEach((parts, matchKey) => {
-          const ranges = findParts(folded, parts, start);
-          if (ranges) candidates.push({ matchKey, ranges });
+  function foldUnit(unit: string): string {
+    let foldedUnit = foldedUnits.get(unit);
+    if (foldedUnit === undefined) {
+      foldedUnit = foldText(unit, language);
+      foldedUnits.set(unit, foldedUnit);
+    }
+    return foldedUnit;
+  }
+
+  function findOccurrences({ text, starts, sourceEnds }: FoldedSentence): Occurrence[] {
+    const occurrences: Occurrence[] = [];
+    starts.forEach(({ offset, sourceOffset }) => {
+      const lastPrefixEnd = Math.min(offset + PREFIX_LENGTH, text.length);
+      for (let prefixEnd = offset + 1; prefixEnd <= lastPrefixEnd; prefixEnd++) {
+        partLengthsByPrefix.get(text.slice(offset, prefixEnd))?.forEach((length) => {
+          const end = sourceEnds[offset + length];
+          if (end === undefined) return;
+          const part = text.slice(offset, offset + length);
+          if (keys.has(part) || patternParts.has(part)) {
+            occurrences.push({ part, range: { start: sourceOffset, end } });
+          }
         });
       }
+    });
+    return occurrences;
+  }
 
-      const maxPrefixEnd = Math.min(start + PREFIX_LENGTH, folded.text.length);
-      for (let prefixEnd = start + 1; prefixEnd <= maxPrefixEnd; prefixEnd++) {
-        lengthsByPrefix.get(folded.text.slice(start, prefixEnd))?.forEach(collectKeysOfLength);
-      }
+  /** Returns every key that `occurrences` form, with the nearest occurrence of each later part. */
+  function findCandidates(occurrences: Occurrence[]): SurfaceMatch[] {
+    const candidates: SurfaceMatch[] = [];
+    const patternOccurrences = occurrences.filter(({ part }) => patternParts.has(part));
+
+    function visitMatch(
+      match: SurfaceMatch,
+      end: number,
+      nextParts: PatternTrie | undefined,
+    ): void {
+      if (keys.has(match.matchKey)) candidates.push(match);
+      if (!nextParts?.size) return;
+      const visitedParts = new Set<string>();
+      patternOccurrences.forEach(({ part, range }) => {
+        if (range.start < end || !nextParts.has(part) || visitedParts.has(part)) return;
+        visitedParts.add(part);
+        const matchKey = match.matchKey + GAP_SEPARATOR + part;
+        visitMatch({ matchKey, ranges: [...match.ranges, range] }, range.end, nextParts.get(part));
+      });
+    }
+
+    occurrences.forEach(({ part, range }) => {
+      visitMatch({ matchKey: part, ranges: [range] }, range.end, patternTrie.get(part));
     });
     return candidates;
   }
@@ -175,15 +130,10 @@ export function createSurfaceMatcher(
   function findMatches(sentence: string, tokens?: readonly Token[]): SurfaceMatch[] {
     const words = tokens ?? tokenizeSentence(sentence, language);
     const units = isSpacedLanguage(language) ? words : splitIntoCharacters(sentence);
-    const candidates = findCandidates(foldSentence(sentence, units, language));
-    return selectMatches(candidates, words, sentence.length);
+    const occurrences = findOccurrences(foldSentence(sentence, units, foldUnit));
+    return selectMatches(findCandidates(occurrences), words);
   }
 
   for (const matchKey of matchKeys) addKey(matchKey);
   return { addKey, removeKey, findMatches };
-}
-
-function getFirstPart(matchKey: string): string {
-  const gapIndex = matchKey.indexOf(GAP_SEPARATOR);
-  return gapIndex === -1 ? matchKey : matchKey.slice(0, gapIndex);
 }

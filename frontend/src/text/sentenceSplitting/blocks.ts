@@ -11,6 +11,9 @@ const SENTENCE_END = /[.!?。！？]["'”’»」』)]*$/;
 const LOWERCASE_START = /^[("“]?\p{Ll}/u;
 const WORD_BROKEN_AT_HYPHEN = /\p{L}[-‐\u00ad]$/u;
 const CONJUNCTION_START = /^(?:and|or|und|oder|bzw)\b/;
+// A heading or list item rarely ends with an article, a preposition or a conjunction.
+const DANGLING_FUNCTION_WORD =
+  / (?:the|a|of|to|for|with|from|by|at|and|or|de|del|el|la|los|las|en|y|le|les|du|à|et|der|die|das|den|dem|des|eine[mnrs]?|am|im|vom|zum|zur|von|und)$/;
 const WIDE_CHARACTER = /[\u3001-\u9fff\uff01-\uff9f]/;
 
 /** Lines outside these lengths were not wrapped by a mail program or a page layout. */
@@ -37,7 +40,7 @@ function isWrappedLine(lines: string[], index: number, language: Language): bool
   const line = lines[index] ?? '';
   const nextLine = lines[index + 1] ?? '';
   if (nextLine === '' || line.startsWith('#')) return false;
-  if (language === 'de' && /\b(?:am|im|vom|zum|den|der|dem)$/.test(line)) return true;
+  if (line.length >= LATIN_WRAP_WIDTHS.min && DANGLING_FUNCTION_WORD.test(line)) return true;
   if (LIST_ITEM_OR_DIALOGUE.test(nextLine)) return false;
 
   // Word lists, lyrics and transcripts have one unpunctuated entry a line.

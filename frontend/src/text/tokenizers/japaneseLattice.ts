@@ -37,6 +37,7 @@ export function findMorphemes(
 ): Morpheme[] {
   const model = getJapaneseModel();
   const { roles, connectionCosts, zeroConnectionCode, nounClass } = model;
+  const classCount = roles.length;
   const firstClass = getNeighborClass(characterBefore, model);
   const nodesByEnd: LatticeNode[][] = [
     [{ start: 0, end: 0, morphemeClass: firstClass, pathCost: 0, previous: undefined }],
@@ -48,25 +49,22 @@ export function findMorphemes(
     morphemeClass: number,
     wordCost: number,
   ): LatticeNode {
-    const node: LatticeNode = {
-      start,
-      end,
-      morphemeClass,
-      pathCost: Infinity,
-      previous: undefined,
-    };
-    for (const previous of nodesByEnd[start] ?? []) {
-      const connectionCode = connectionCosts.charCodeAt(
-        previous.morphemeClass * roles.length + morphemeClass,
-      );
-      const pathCost = previous.pathCost + connectionCode - zeroConnectionCode + wordCost;
-      if (pathCost < node.pathCost) {
-        node.pathCost = pathCost;
-        node.previous = previous;
+    const previousNodes = nodesByEnd[start] ?? [];
+    let previous: LatticeNode | undefined;
+    let lowestCost = Infinity;
+    // This is the hottest loop of tokenizing, and an iterator is slow without a JIT.
+    for (let index = 0, node; (node = previousNodes[index]); index++) {
+      const cost =
+        node.pathCost + connectionCosts.charCodeAt(node.morphemeClass * classCount + morphemeClass);
+      if (cost < lowestCost) {
+        lowestCost = cost;
+        previous = node;
       }
     }
-    (nodesByEnd[end] ??= []).push(node);
-    return node;
+    const pathCost = lowestCost - zeroConnectionCode + wordCost;
+    const newNode = { start, end, morphemeClass, pathCost, previous };
+    (nodesByEnd[end] ??= []).push(newNode);
+    return newNode;
   }
 
   for (let start = 0; start < run.length; start++) {
