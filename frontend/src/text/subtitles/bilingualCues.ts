@@ -18,6 +18,11 @@ const SCRIPT_PATTERNS: [Script, RegExp][] = [
 /** Rules out the first four patterns in one pass, for the commonest kind of line. */
 const BEYOND_LATIN_BLOCKS = /[\u0370-\u1dff\u2c00-\uffff]/;
 const ASCII_LETTER = /[a-z]/i;
+const LATIN_WORD = /\p{Script=Latin}+/gu;
+const NON_LATIN_LETTER = /[^\P{L}\p{Script=Latin}]/gu;
+/** Fewer Latin words in a line of another script are a name or a brand. */
+const MIN_LATIN_WORD_COUNT = 3;
+const MIN_LATIN_LETTER_RATIO = 2;
 /** Japanese subtitles name the speaker on a line of Han characters, which is not Chinese. */
 const SPEAKER_LABEL = /^[(（][^()（）]*[)）]$/;
 
@@ -45,18 +50,31 @@ function detectScript(line: string): LineScript {
   return SCRIPT_PATTERNS.find(([, pattern]) => pattern.test(line))?.[0];
 }
 
+function isMostlyLatin(line: string): boolean {
+  const latinWords = line.match(LATIN_WORD) ?? [];
+  const otherLetterCount = line.match(NON_LATIN_LETTER)?.length ?? 0;
+  return (
+    latinWords.length >= MIN_LATIN_WORD_COUNT &&
+    latinWords.join('').length > otherLetterCount * MIN_LATIN_LETTER_RATIO
+  );
+}
+
+/** In a cue with no purely Latin line, a Latin sentence that quotes a foreign word takes that role. */
+function detectCueScripts(lines: string[]): LineScript[] {
+  const scripts = lines.map(detectScript);
+  if (scripts.length === 1 || scripts.includes('latin')) return scripts;
+  return lines.map((line, index) => (isMostlyLatin(line) ? 'latin' : scripts[index]));
+}
+
 /** Some files give each language its own cue, with the same timing. */
-function mergeSimultaneousCues(cues: MultilineCue[]): ClassifiedCue[] {
-  const mergedCues: ClassifiedCue[] = [];
+function mergeSimultaneousCues(cues: MultilineCue[]): MultilineCue[] {
+  const mergedCues: MultilineCue[] = [];
   for (const { startMs, endMs, lines } of cues) {
-    let cue = mergedCues.at(-1);
-    if (cue?.startMs !== startMs || cue.endMs !== endMs) {
-      cue = { startMs, endMs, lines: [], scripts: [] };
-      mergedCues.push(cue);
-    }
-    for (const line of lines) {
-      cue.lines.push(line);
-      cue.scripts.push(detectScript(line));
+    const lastCue = mergedCues.at(-1);
+    if (lastCue?.startMs === startMs && lastCue.endMs === endMs) {
+      for (const line of lines) lastCue.lines.push(line);
+    } else {
+      mergedCues.push({ startMs, endMs, lines: [...lines] });
     }
   }
   return mergedCues;
@@ -104,7 +122,12 @@ export function splitBilingualCues(
   cues: MultilineCue[],
   language: Language,
 ): SubtitleCue[] | undefined {
-  const mergedCues = mergeSimultaneousCues(cues);
+  const mergedCues = mergeSimultaneousCues(cues).map(({ startMs, endMs, lines }) => ({
+    startMs,
+    endMs,
+    lines,
+    scripts: detectCueScripts(lines),
+  }));
   for (const targetScripts of TARGET_SCRIPT_SETS[language]) {
     const pairedCues = mergedCues.filter((cue) => isPairedCue(cue, targetScripts));
     if (!isMajority(pairedCues, mergedCues)) continue;

@@ -15,8 +15,9 @@ const DRAWING_OVERRIDE = /\\p[1-9]/;
 /** MicroDVD's {y:i} and the brace form of SRT's tags, {i}. */
 const BRACE_CODE = /\{(?:[cfpsy]:[^{}]*|\/?[biu])\}/gi;
 
-/** Controls other than whitespace, zero-width spaces, and marks of writing direction. */
-const INVISIBLE_CHARACTERS = /[^\P{Cc}\s]|[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/gu;
+/** Control characters, terminal colour codes, zero-width spaces, and marks of writing direction. */
+const INVISIBLE_CHARACTERS =
+  /[^\P{Cc}\s](?:\[[\d;]*m)?|[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/gu;
 /** The ideographic space is left alone: it is punctuation in Chinese and Japanese subtitles. */
 const SPACE_RUN = /[^\S\u3000]{2,}|[^\S \u3000]/g;
 

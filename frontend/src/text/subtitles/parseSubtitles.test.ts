@@ -103,6 +103,7 @@ describe('cue text', () => {
     ['{\\an8\\pos(1,2)}Top\\Nline{y:i}', 'Top line'],
     ['{\\p1}m 0 0 l 9 9{\\p0}Sign', 'Sign'],
     ['One<br/>two', 'One two'],
+    ['\u001b[32mGreen\u001b[0m', 'Green'],
     ['<ruby>今<rp>(</rp><rt>いま</rt><rp>)</rp>何<rt>なに</ruby>時', '今何時'],
     ['Caf&eacute;&nbsp;&#x1F600; &amp;lt; &lt;i&gt;', 'Café 😀 &lt; <i>'],
     ['雨が\n降る。\n「傘は？」', '雨が降る。「傘は？」'],
@@ -157,6 +158,12 @@ describe('bilingual files', () => {
   ])('takes the %s line as the text', (language, expectedPair) => {
     expect(parsePairs(createSrt('我的iPhone壞了。\nMy iPhone\nbroke.'), language)).toEqual([
       expectedPair,
+    ]);
+  });
+
+  it('pairs an English line that quotes a Chinese word', () => {
+    expect(parsePairs(createSrt('牌子上寫著出口。\nThe sign says 出口.'), 'en')).toEqual([
+      ['The sign says 出口.', '牌子上寫著出口。'],
     ]);
   });
 
