@@ -33,6 +33,7 @@ export const dictionarySourceIdSchema = z.enum([
   'tatoeba',
   'krdict',
   'wiktionary',
+  'supplement',
   'demo',
 ]);
 export type DictionarySourceId = z.infer<typeof dictionarySourceIdSchema>;
@@ -89,6 +90,11 @@ export const DICTIONARY_SOURCES: Record<DictionarySourceId, DictionarySource> = 
     url: 'https://www.wiktionary.org/',
     licence: 'CC BY-SA 4.0',
     attribution: 'Wiktionary contributors, extracted by Wiktextract (kaikki.org).',
+  },
+  supplement: {
+    name: 'Phrasefinch supplement (model-written)',
+    licence: 'Part of Phrasefinch',
+    attribution: 'Short meanings of English function words, written by a language model.',
   },
   demo: {
     name: 'Demo dictionary (model-written)',

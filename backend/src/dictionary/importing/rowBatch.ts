@@ -1,11 +1,20 @@
-import { type DictionarySourceId, MAX_HEADWORD_LENGTH } from '@phrasefinch/contract/dictionary';
+import {
+  type DictionarySourceId,
+  MAX_HEADWORD_LENGTH,
+  type Sense,
+} from '@phrasefinch/contract/dictionary';
+import type { Language } from '@phrasefinch/contract/languages';
 import { sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
 import type { SourceEntry } from './sourceEntry';
 import type { Database } from '../../database/connection';
 import { createLookupKey } from '../lookupKey';
-import { listPhrasePatterns, listSeparableVerbPatterns } from '../phrases/patterns';
+import {
+  listPhrasePatterns,
+  listSeparableVerbPatterns,
+  type PhrasePattern,
+} from '../phrases/patterns';
 import { dictionaryEntries, dictionaryForms, dictionaryPhrases } from '../schema';
 
 const MAX_SENSE_COUNT = 10;
@@ -30,6 +39,27 @@ function isValidKey(key: string): boolean {
   return key !== '' && key.length <= MAX_HEADWORD_LENGTH;
 }
 
+function createPhraseRow(
+  dictionaryId: number,
+  lang: Language,
+  entryKey: string,
+  { firstWord, lastWord, pattern }: PhrasePattern,
+) {
+  return {
+    dictionary_id: dictionaryId,
+    lang,
+    first_word: firstWord,
+    last_word: lastWord,
+    pattern,
+    entry_key: entryKey,
+  };
+}
+
+function limitExamples(sense: Sense): Sense {
+  if (sense.examples.length <= MAX_EXAMPLE_COUNT) return sense;
+  return { ...sense, examples: sense.examples.slice(0, MAX_EXAMPLE_COUNT) };
+}
+
 export function appendRows(
   batch: RowBatch,
   entry: SourceEntry,
@@ -38,23 +68,9 @@ export function appendRows(
   const { lang, headword, reading, score } = entry;
   const key = createLookupKey(headword);
   if (!isValidKey(key)) return;
-  const appendPhrases = (patterns: ReturnType<typeof listPhrasePatterns>, entryKey: string) => {
-    for (const { firstWord, lastWord, pattern } of patterns) {
-      batch.phrases.push({
-        dictionary_id: dictionary.id,
-        lang,
-        first_word: firstWord,
-        last_word: lastWord,
-        pattern,
-        entry_key: entryKey,
-      });
-    }
-  };
 
   if (entry.senses.length > 0) {
-    const senses = entry.senses
-      .slice(0, MAX_SENSE_COUNT)
-      .map((sense) => ({ ...sense, examples: sense.examples.slice(0, MAX_EXAMPLE_COUNT) }));
+    const senses = entry.senses.slice(0, MAX_SENSE_COUNT).map(limitExamples);
     const sources = entry.sources ?? [dictionary.source];
     batch.entries.push({
       dictionary_id: dictionary.id,
@@ -67,7 +83,9 @@ export function appendRows(
       sources,
       senses,
     });
-    appendPhrases(listPhrasePatterns(lang, key), key);
+    for (const pattern of listPhrasePatterns(lang, key)) {
+      batch.phrases.push(createPhraseRow(dictionary.id, lang, key, pattern));
+    }
   }
 
   const seenForms = new Set<string>();
@@ -87,7 +105,9 @@ export function appendRows(
       reading: form.reading,
       penalty: form.penalty,
     });
-    if (lang === 'de') appendPhrases(listSeparableVerbPatterns(formKey, entryKey), entryKey);
+    for (const pattern of lang === 'de' ? listSeparableVerbPatterns(formKey, entryKey) : []) {
+      batch.phrases.push(createPhraseRow(dictionary.id, lang, entryKey, pattern));
+    }
   }
 }
 

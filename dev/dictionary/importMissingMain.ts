@@ -1,0 +1,20 @@
+import {
+  describeError,
+  runWithDatabase,
+} from '@phrasefinch/backend/dictionary/importing/importCommand';
+
+import { importMissingDictionaries } from './importMissingDictionaries';
+
+// The channel to the dev backend closes however that process ends.
+process.on('disconnect', () => process.exit(1));
+process.channel?.unref();
+
+const { DATABASE_URL: databaseUrl = '', DICTIONARY_DIRECTORY: dictionaryDirectory } = process.env;
+try {
+  await runWithDatabase(databaseUrl, (database) =>
+    importMissingDictionaries(database, { dictionaryDirectory }),
+  );
+} catch (error) {
+  console.error(describeError(error));
+  process.exitCode = 1;
+}
