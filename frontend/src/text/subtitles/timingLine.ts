@@ -1,4 +1,4 @@
-export interface Timing {
+interface Timing {
   startMs: number;
   endMs: number;
   /** Dialogue on the timing line itself. Cue settings and coordinates are left out. */
