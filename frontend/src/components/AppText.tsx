@@ -1,0 +1,43 @@
+import type { Language } from '@phrasefinch/contract/languages';
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorName } from '@/theme/colors';
+import { FONT_WEIGHTS, getFontFamily, type TextVariant, textVariants } from '@/theme/typography';
+import { useColors } from '@/theme/useTheme';
+
+const MAX_FONT_SCALE = 2;
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: keyof typeof FONT_WEIGHTS;
+  isCentered?: boolean;
+  /** Set on study text. It selects the Han glyph forms and the screen reader's voice. */
+  language?: Language;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  weight,
+  isCentered,
+  language,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const colors = useColors();
+  return (
+    <Text
+      accessibilityLanguage={language}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        textVariants[variant],
+        { color: colors[color], fontFamily: getFontFamily(language) },
+        weight && { fontWeight: FONT_WEIGHTS[weight] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

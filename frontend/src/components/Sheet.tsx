@@ -1,0 +1,146 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER, radius, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { AppText } from './AppText';
+import { SurfaceContext } from './surface';
+
+interface SheetProps {
+  title: string;
+  /** For a sheet that draws its own heading. Screen readers still get `title`. */
+  isTitleHidden?: boolean;
+  /** Blocks closing by swipe, backdrop and back button, as while there is unsaved input. */
+  isLocked?: boolean;
+  /** Called when the learner closes the sheet. The parent then stops rendering it. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that is open for as long as it is rendered. It sizes itself and scrolls. */
+export function Sheet({
+  title,
+  isTitleHidden = false,
+  isLocked = false,
+  onClose,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+
+  const handleBackPress = useEffectEvent(() => {
+    if (!isLocked) onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => {
+      isMountedRef.current = false;
+      subscription.remove();
+    };
+  }, []);
+
+  function handleDismiss() {
+    // The library also reports the closing animation that follows an unmount.
+    if (isMountedRef.current) onClose();
+  }
+
+  function renderBackdrop(props: BottomSheetBackdropProps) {
+    return (
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={isLocked ? 'none' : 'close'}
+        accessibilityLabel={t('common.close')}
+        accessibilityHint={title}
+      />
+    );
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      enablePanDownToClose={!isLocked}
+      keyboardBlurBehavior="restore"
+      topInset={insets.top + spacing.xl}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      // The defaults make the whole sheet one adjustable element, which hides its controls from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <SurfaceContext value="card">
+          <View
+            role="dialog"
+            aria-label={title}
+            aria-modal
+            onAccessibilityEscape={onClose}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            {!isTitleHidden && (
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+            )}
+            {children}
+          </View>
+        </SurfaceContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackground() {
+  const styles = useStyles();
+  return <View style={styles.background} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radius.full,
+    backgroundColor: colors.outline,
+  },
+  content: { gap: spacing.md, paddingHorizontal: GUTTER + spacing.xs, paddingTop: spacing.xs },
+}));
