@@ -1,0 +1,27 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Queryable } from './accountDatabase';
+
+const ROWS_PER_STATEMENT = 5_000;
+
+/**
+ * Inserts complete rows in bulk. Each statement crosses to native code with a single JSON
+ * parameter, which is many times faster than one bound parameter for each value.
+ */
+export async function insertRows<Table extends SQLiteTable>(
+  database: Queryable,
+  table: Table,
+  rows: Table['$inferSelect'][],
+): Promise<void> {
+  const columnKeys = Object.keys(getTableColumns(table));
+  const columnValues = sql.raw(columnKeys.map((_, index) => `value ->> ${index}`).join(', '));
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const batch = rows
+      .slice(start, start + ROWS_PER_STATEMENT)
+      .map((row) => columnKeys.map((key) => row[key]));
+    await database
+      .insert(table)
+      .select(sql`SELECT ${columnValues} FROM json_each(${JSON.stringify(batch)})`);
+  }
+}

@@ -1,0 +1,173 @@
+CREATE TABLE `ai_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`thread_id` text NOT NULL,
+	`role` text NOT NULL,
+	`text` text NOT NULL,
+	`latency_ms` integer,
+	`style` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`thread_id`) REFERENCES `ai_threads`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `ai_messages_by_thread` ON `ai_messages` (`thread_id`,`created_at`);--> statement-breakpoint
+CREATE TABLE `ai_threads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`direction_id` text NOT NULL,
+	`mode` text NOT NULL,
+	`segment_id` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`direction_id`) REFERENCES `directions`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`segment_id`) REFERENCES `segments`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `ai_threads_by_mode` ON `ai_threads` (`direction_id`,`mode`,`created_at`);--> statement-breakpoint
+CREATE INDEX `ai_threads_by_segment` ON `ai_threads` (`segment_id`);--> statement-breakpoint
+CREATE TABLE `dict_entries` (
+	`key` text PRIMARY KEY NOT NULL,
+	`lang` text NOT NULL,
+	`headword` text NOT NULL,
+	`reading` text,
+	`senses` text NOT NULL,
+	`fetched_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `directions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`account_id` text NOT NULL,
+	`base_lang` text NOT NULL,
+	`target_lang` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`active` integer NOT NULL,
+	CONSTRAINT "directions_languages_differ" CHECK(base_lang <> target_lang)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `directions_pair` ON `directions` (`base_lang`,`target_lang`);--> statement-breakpoint
+CREATE UNIQUE INDEX `directions_single_active` ON `directions` (`active`) WHERE active = 1;--> statement-breakpoint
+CREATE TABLE `exam_goals` (
+	`direction_id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	FOREIGN KEY (`direction_id`) REFERENCES `directions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `exams` (
+	`id` text PRIMARY KEY NOT NULL,
+	`direction_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`started_at` integer NOT NULL,
+	`finished_at` integer,
+	`score` integer NOT NULL,
+	`total` integer NOT NULL,
+	FOREIGN KEY (`direction_id`) REFERENCES `directions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `exams_by_direction` ON `exams` (`direction_id`,`started_at`);--> statement-breakpoint
+CREATE TABLE `questions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`exam_id` text NOT NULL,
+	`item_id` text,
+	`index` integer NOT NULL,
+	`type` text NOT NULL,
+	`prompt` text NOT NULL,
+	`options` text NOT NULL,
+	`answer_index` integer NOT NULL,
+	`chosen_index` integer,
+	`answered_at` integer,
+	FOREIGN KEY (`exam_id`) REFERENCES `exams`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `questions_by_exam` ON `questions` (`exam_id`,`index`);--> statement-breakpoint
+CREATE INDEX `questions_by_item` ON `questions` (`item_id`);--> statement-breakpoint
+CREATE TABLE `contexts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`item_id` text NOT NULL,
+	`material_id` text,
+	`segment_id` text,
+	`sentence` text NOT NULL,
+	`ranges` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`material_id`) REFERENCES `materials`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`segment_id`) REFERENCES `segments`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `contexts_by_item` ON `contexts` (`item_id`,`sentence`);--> statement-breakpoint
+CREATE INDEX `contexts_by_material` ON `contexts` (`material_id`,`item_id`);--> statement-breakpoint
+CREATE INDEX `contexts_by_segment` ON `contexts` (`segment_id`);--> statement-breakpoint
+CREATE TABLE `items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`direction_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`surface` text NOT NULL,
+	`match_key` text NOT NULL,
+	`search_text` text NOT NULL,
+	`lemma` text,
+	`reading` text,
+	`meaning` text,
+	`note` text,
+	`priority` real NOT NULL,
+	`priority_expires_at` integer,
+	`interval_days` real NOT NULL,
+	`due_at` integer NOT NULL,
+	`last_exam_wrong_at` integer,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`direction_id`) REFERENCES `directions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `items_by_match_key` ON `items` (`direction_id`,`match_key`);--> statement-breakpoint
+CREATE INDEX `items_by_priority` ON `items` (`direction_id`,`kind`,`priority`,`due_at`);--> statement-breakpoint
+CREATE INDEX `items_by_due_time` ON `items` (`direction_id`,`due_at`,`kind`);--> statement-breakpoint
+CREATE INDEX `items_by_priority_expiry` ON `items` (`direction_id`,`priority_expires_at`);--> statement-breakpoint
+CREATE INDEX `items_by_creation` ON `items` (`direction_id`,`created_at`);--> statement-breakpoint
+CREATE TABLE `materials` (
+	`id` text PRIMARY KEY NOT NULL,
+	`direction_id` text NOT NULL,
+	`type` text NOT NULL,
+	`title` text NOT NULL,
+	`local_uri` text,
+	`remote_key` text,
+	`mime_type` text,
+	`size_bytes` integer DEFAULT 0 NOT NULL,
+	`duration_ms` integer,
+	`segment_count` integer DEFAULT 0 NOT NULL,
+	`subtitle_offset_ms` integer DEFAULT 0 NOT NULL,
+	`last_segment_index` integer DEFAULT 0 NOT NULL,
+	`last_position_ms` integer DEFAULT 0 NOT NULL,
+	`last_opened_at` integer,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`direction_id`) REFERENCES `directions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `materials_by_direction` ON `materials` (`direction_id`,`created_at`);--> statement-breakpoint
+CREATE TABLE `pending_media_deletions` (
+	`remote_key` text PRIMARY KEY NOT NULL,
+	`size_bytes` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `segments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`material_id` text NOT NULL,
+	`index` integer NOT NULL,
+	`text` text NOT NULL,
+	`translation` text,
+	`start_ms` integer,
+	`end_ms` integer,
+	FOREIGN KEY (`material_id`) REFERENCES `materials`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `segments_by_material` ON `segments` (`material_id`,`index`);--> statement-breakpoint
+CREATE TABLE `preferences` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `review_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`item_id` text NOT NULL,
+	`type` text NOT NULL,
+	`is_reveal_free` integer DEFAULT false NOT NULL,
+	`at` integer NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `review_events_by_item` ON `review_events` (`item_id`,`at`);

@@ -1,0 +1,61 @@
+import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import type { TextRange } from '../../text/ranges';
+import { createDirectionIdColumn } from './directions';
+import { materials, segments } from './materials';
+
+export const items = sqliteTable(
+  'items',
+  {
+    id: text().primaryKey(),
+    directionId: createDirectionIdColumn(),
+    kind: text({ enum: ['phrase', 'word'] }).notNull(),
+    surface: text().notNull(),
+    matchKey: text().notNull(),
+    /** The surface, reading, meaning and note, folded by createSearchKey. */
+    searchText: text().notNull(),
+    lemma: text(),
+    reading: text(),
+    /** Null until the dictionary has been asked, and empty when it had no entry. */
+    meaning: text(),
+    note: text(),
+    priority: real().notNull(),
+    /** When the clock next changes `priority`, or null if it never will. */
+    priorityExpiresAt: integer(),
+    intervalDays: real().notNull(),
+    dueAt: integer().notNull(),
+    lastExamWrongAt: integer(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [
+    uniqueIndex('items_by_match_key').on(table.directionId, table.matchKey),
+    index('items_by_priority').on(table.directionId, table.kind, table.priority, table.dueAt),
+    index('items_by_due_time').on(table.directionId, table.dueAt, table.kind),
+    index('items_by_priority_expiry').on(table.directionId, table.priorityExpiresAt),
+    index('items_by_creation').on(table.directionId, table.createdAt),
+  ],
+);
+
+export const contexts = sqliteTable(
+  'contexts',
+  {
+    id: text().primaryKey(),
+    itemId: text()
+      .notNull()
+      .references(() => items.id, { onDelete: 'cascade' }),
+    materialId: text().references(() => materials.id, { onDelete: 'set null' }),
+    segmentId: text().references(() => segments.id, { onDelete: 'set null' }),
+    sentence: text().notNull(),
+    ranges: text({ mode: 'json' }).$type<TextRange[]>().notNull(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [
+    uniqueIndex('contexts_by_item').on(table.itemId, table.sentence),
+    index('contexts_by_material').on(table.materialId, table.itemId),
+    index('contexts_by_segment').on(table.segmentId),
+  ],
+);
+
+export type Item = typeof items.$inferSelect;
+export type ItemKind = Item['kind'];
+export type Context = typeof contexts.$inferSelect;
