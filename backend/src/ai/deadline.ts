@@ -9,5 +9,5 @@ export function setDeadline(
   return setTimeout(() => {
     const message = `The model server sent no ${awaitedOutput} within ${timeoutMs} ms`;
     controller.abort(new HttpError('modelFailed', message));
-  }, timeoutMs);
+  }, timeoutMs).unref();
 }

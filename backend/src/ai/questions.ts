@@ -28,7 +28,8 @@ const draftSchema = z.object({
 type Draft = z.infer<typeof draftSchema>;
 
 function containsSurface(option: string, surface: string, language: Language): boolean {
-  return surface.split(GAP_MARKER).every((part) => findSpan(option, part.trim(), language));
+  const parts = surface.split(GAP_MARKER).map((part) => part.trim());
+  return parts.every((part) => part === '' || findSpan(option, part, language));
 }
 
 function hasDistinctOptions(options: string[]): boolean {
