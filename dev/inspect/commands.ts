@@ -48,5 +48,15 @@ export const COMMANDS = new Map<string, InspectCommand>(
         return cues;
       },
     },
+    'find-headwords': {
+      parameterNames: ['lang', 'baseLang'],
+      async run(bytes, [lang, baseLang]) {
+        const language = parseLanguage('lang', lang);
+        const baseLanguage = parseLanguage('baseLang', baseLang);
+        // Imported here, so that the other commands start without the backend's modules.
+        const { findHeadwords } = await import('../dictionary/findHeadwords');
+        return findHeadwords(language, baseLanguage, decodeLines(bytes));
+      },
+    },
   } satisfies Record<string, InspectCommand>),
 );

@@ -33,6 +33,7 @@ describe('splitSentences within a paragraph', () => {
   });
 
   it.each<SplitCase>([
+    ['Korean typed without spaces', 'ko', ['학생입니다.', '좋아요?']],
     ['Chinese terminators', 'zh-Hant', ['你好！', '圓周率是3.14嗎？', '是……對。']],
     ['Chinese quotes', 'zh-Hans', ['他说：“好。走吧。”', '天黑了。', '“等等！”']],
     ['a straight quote that opens a sentence', 'zh-Hans', ['天黑了。', '"走吧。"', '好。']],

@@ -103,7 +103,11 @@ export function createSurfaceMatcher(
   /** Returns every key that `occurrences` form, with the nearest occurrence of each later part. */
   function findCandidates(occurrences: Occurrence[]): SurfaceMatch[] {
     const candidates: SurfaceMatch[] = [];
-    const patternOccurrences = occurrences.filter(({ part }) => patternParts.has(part));
+    const rangesByPart = new Map<string, TextRange[]>();
+    occurrences.forEach(({ part, range }) => {
+      if (patternParts.has(part))
+        rangesByPart.set(part, [...(rangesByPart.get(part) ?? []), range]);
+    });
 
     function visitMatch(
       match: SurfaceMatch,
@@ -112,10 +116,13 @@ export function createSurfaceMatcher(
     ): void {
       if (keys.has(match.matchKey)) candidates.push(match);
       if (!nextParts?.size) return;
-      const visitedParts = new Set<string>();
-      patternOccurrences.forEach(({ part, range }) => {
-        if (range.start < end || !nextParts.has(part) || visitedParts.has(part)) return;
-        visitedParts.add(part);
+      // A common word such as の can start hundreds of patterns.
+      const smallerMap: Map<string, unknown> =
+        nextParts.size < rangesByPart.size ? nextParts : rangesByPart;
+      smallerMap.forEach((_value, part) => {
+        if (!nextParts.has(part)) return;
+        const range = rangesByPart.get(part)?.find(({ start }) => start >= end);
+        if (!range) return;
         const matchKey = match.matchKey + GAP_SEPARATOR + part;
         visitMatch({ matchKey, ranges: [...match.ranges, range] }, range.end, nextParts.get(part));
       });

@@ -61,6 +61,10 @@ function isFinalPeriod({ textBefore, textAfter }: Candidate, language: Language)
 
 function isSpacedBoundary(candidate: Candidate, language: Language): boolean {
   const { textBefore, terminators, closers, textAfter } = candidate;
+  // Korean is often typed with no space after a sentence.
+  if (closers === '' && KOREAN_SENTENCE_ENDING.test(textBefore) && /^[가-힣]/.test(textAfter)) {
+    return !ELLIPSIS.test(terminators) && !KOREAN_QUOTING_VERB.test(` ${textAfter}`);
+  }
   // A bracket before the terminators marks a comment or an omission: (!) or […].
   if (!/^\s/.test(textAfter) || /[([]$/.test(textBefore)) return false;
   const isBarePeriod = terminators === '.' && closers === '';
