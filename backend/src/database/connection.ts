@@ -7,6 +7,8 @@ import pg from 'pg';
 import { DatabaseConnectionError, isDatabaseUnavailable } from './errors';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+const MAX_POOL_SIZE = 20;
+const POOL_WAIT_TIMEOUT_MS = 30_000;
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 /** The pool or a transaction: repositories accept either. */
@@ -34,15 +36,15 @@ function throwConnectionError(cause: unknown): never {
   throw new DatabaseConnectionError(cause);
 }
 
-/** Runs `useClient` on a connection of its own, outside any pool. */
+/** Runs `runQueries` on a connection of its own, outside any pool. */
 export async function withDatabaseClient<Result>(
   databaseUrl: string,
-  useClient: (client: pg.Client) => Promise<Result>,
+  runQueries: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
   const client = new pg.Client(createClientConfig(databaseUrl));
   await client.connect().catch(throwConnectionError);
   try {
-    return await useClient(client);
+    return await runQueries(client);
   } finally {
     await client.end();
   }
@@ -71,7 +73,17 @@ export function connectDatabase(
   onConnectionError: (error: Error) => void,
   { queryTimeoutMs }: { queryTimeoutMs?: number } = {},
 ): PooledDatabase {
-  const pool = new pg.Pool({ ...createClientConfig(databaseUrl), query_timeout: queryTimeoutMs });
+  const pool = new pg.Pool({
+    max: MAX_POOL_SIZE,
+    // The pool applies this timeout to its queue, where a burst of requests may wait for longer
+    // than a connection attempt should take. Its clients therefore get settings of their own.
+    connectionTimeoutMillis: POOL_WAIT_TIMEOUT_MS,
+    Client: class extends pg.Client {
+      constructor() {
+        super({ ...createClientConfig(databaseUrl), query_timeout: queryTimeoutMs });
+      }
+    },
+  });
   // A lost connection ends the process unless its 'error' event has a listener. The pool emits it
   // for idle connections, and the client itself while it is checked out.
   pool.on('error', onConnectionError);

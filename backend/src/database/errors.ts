@@ -6,7 +6,7 @@ const UNAVAILABLE_SQLSTATE = /^(08|53|57|25006)/;
 
 /** node-postgres gives its connection errors no code, so only their messages identify them. */
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|Query read timeout|timeout expired|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 /** Returns true when PostgreSQL cannot serve now, and false when it refused this one statement. */
 export function isDatabaseUnavailable(error: unknown): boolean {

@@ -25,6 +25,15 @@ describe('while PostgreSQL is down', () => {
   });
 });
 
+it('answers 503 when PostgreSQL stops responding on open and new connections', async () => {
+  await app.server.inject({ url: '/health' });
+  app.databaseProxy.stall();
+  const responses = await Promise.all(
+    Array.from({ length: 3 }, () => app.server.inject({ url: '/health' })),
+  );
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual([503, 503, 503]);
+});
+
 it('serves the same session after PostgreSQL is back', async () => {
   await app.databaseProxy.stop();
   await app.server.inject({ url: '/account', headers });

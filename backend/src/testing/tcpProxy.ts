@@ -5,6 +5,7 @@ import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 export async function startTcpProxy(targetUrl: string, defaultPort: number) {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
+  let isStalled = false;
   let dropPattern: string | undefined;
 
   const server = createServer((client) => {
@@ -17,7 +18,7 @@ export async function startTcpProxy(targetUrl: string, defaultPort: number) {
     }
     client.on('data', (chunk) => {
       if (dropPattern && chunk.includes(dropPattern)) destroyPair();
-      else upstream.write(chunk);
+      else if (!isStalled) upstream.write(chunk);
     });
     upstream.pipe(client);
   });
@@ -32,6 +33,10 @@ export async function startTcpProxy(targetUrl: string, defaultPort: number) {
     dropConnectionsOn: (pattern: string) => {
       dropPattern = pattern;
     },
+    /** Forwards nothing more, as a network that loses packets does, until `resume` is called. */
+    stall: () => {
+      isStalled = true;
+    },
     /** Drops every connection and refuses new ones. */
     stop: async () => {
       sockets.forEach((socket) => socket.destroy());
@@ -39,6 +44,7 @@ export async function startTcpProxy(targetUrl: string, defaultPort: number) {
     },
     resume: async () => {
       dropPattern = undefined;
+      isStalled = false;
       if (!server.listening) await once(server.listen(port, '127.0.0.1'), 'listening');
     },
   };
