@@ -10,7 +10,7 @@ const backendDirectory = fileURLToPath(new URL('..', import.meta.url));
 await rm(new URL('../dist', import.meta.url), { recursive: true, force: true });
 await build({
   absWorkingDir: backendDirectory,
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: { main: 'src/main.ts', importDictionary: 'src/dictionary/importDictionary.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

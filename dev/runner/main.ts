@@ -6,12 +6,16 @@ import closeWithGrace from 'close-with-grace';
 import { prepareDevDatabase } from './devDatabase';
 import { spawnExpoCli } from './expoCli';
 import { formatInstructions } from './instructions';
-import { readRunnerOptions } from './options';
+import { DEFAULT_DATABASE_URL, readRunnerOptions } from './options';
+import { importDevDictionaries } from '../dictionary/importDevDictionaries';
 import { startDevServers } from '../server/startDevServers';
 
-const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/phrasefinch_dev';
 const MEDIA_DIRECTORY = fileURLToPath(new URL('../../.data/media', import.meta.url));
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+function printError(error: unknown): void {
+  console.error(error instanceof Error ? error.message : error);
+}
 
 async function startDevelopment(): Promise<void> {
   const options = await readRunnerOptions();
@@ -34,11 +38,19 @@ async function startDevelopment(): Promise<void> {
   const expo = spawnExpoCli(['start', '--web', '--port', String(ports.app), hostFlag]);
   const expoExit = once(expo, 'exit');
 
+  const dictionaryImport = new AbortController();
+  importDevDictionaries({
+    databaseUrl,
+    dictionaryDirectory: process.env.DICTIONARY_DIRECTORY,
+    signal: dictionaryImport.signal,
+  }).catch(printError);
+
   const shutdown = closeWithGrace(
     // npm and tsx each forward Ctrl-C, so a second signal is not a request to abort.
     { delay: SHUTDOWN_TIMEOUT_MS, logger: false, onSecondSignal: () => undefined },
     async ({ err }) => {
       if (err) console.error(err);
+      dictionaryImport.abort();
       expo.kill();
       await Promise.all([expoExit, servers.close()]);
       if (expo.exitCode) process.exit(expo.exitCode);
@@ -53,6 +65,6 @@ async function startDevelopment(): Promise<void> {
 try {
   await startDevelopment();
 } catch (error) {
-  console.error(error instanceof Error ? error.message : error);
+  printError(error);
   process.exit(1);
 }
