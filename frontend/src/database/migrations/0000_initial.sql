@@ -170,4 +170,11 @@ CREATE TABLE `review_events` (
 	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `review_events_by_item` ON `review_events` (`item_id`,`at`);
+CREATE INDEX `review_events_by_item` ON `review_events` (`item_id`,`at`,`type`,`is_reveal_free`);--> statement-breakpoint
+CREATE TABLE `study_periods` (
+	`direction_id` text NOT NULL,
+	`starts_at` integer NOT NULL,
+	`answer_count` integer NOT NULL,
+	PRIMARY KEY(`direction_id`, `starts_at`),
+	FOREIGN KEY (`direction_id`) REFERENCES `directions`(`id`) ON UPDATE no action ON DELETE cascade
+);
