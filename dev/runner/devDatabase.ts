@@ -3,6 +3,8 @@ import { DatabaseConnectionError } from '@phrasefinch/backend/database/errors';
 import { migrateDatabase } from '@phrasefinch/backend/database/migrate';
 import pg from 'pg';
 
+export const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/phrasefinch_dev';
+
 const UNKNOWN_DATABASE = '3D000';
 const DUPLICATE_OBJECTS = ['42P07', '42710'];
 

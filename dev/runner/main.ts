@@ -3,10 +3,10 @@ import { fileURLToPath } from 'node:url';
 
 import closeWithGrace from 'close-with-grace';
 
-import { prepareDevDatabase } from './devDatabase';
+import { DEFAULT_DATABASE_URL, prepareDevDatabase } from './devDatabase';
 import { spawnExpoCli } from './expoCli';
 import { formatInstructions } from './instructions';
-import { DEFAULT_DATABASE_URL, readRunnerOptions } from './options';
+import { readRunnerOptions } from './options';
 import { importDevDictionaries } from '../dictionary/importDevDictionaries';
 import { startDevServers } from '../server/startDevServers';
 

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { parseArgs } from 'node:util';
 
-export const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/phrasefinch_dev';
 const MAX_PORT = 65_535;
 
 /** Returns the option's port after checking that nothing listens on it. */
