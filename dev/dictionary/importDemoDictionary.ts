@@ -6,9 +6,9 @@ import { senseSchema } from '@phrasefinch/contract/dictionary';
 import type { Language } from '@phrasefinch/contract/languages';
 import { z } from 'zod';
 
-import englishEntries from './demo/en.json';
-import spanishEntries from './demo/es.json';
-import japaneseEntries from './demo/ja.json';
+import englishEntries from './demo/en.json' with { type: 'json' };
+import spanishEntries from './demo/es.json' with { type: 'json' };
+import japaneseEntries from './demo/ja.json' with { type: 'json' };
 
 /** The format of the model-written files in demo/. Japanese inflections need no forms. */
 const demoFileSchema = z.array(

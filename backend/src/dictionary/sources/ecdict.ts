@@ -16,7 +16,7 @@ import {
   parseTranslation,
   type TranslationLine,
 } from './ecdictFields';
-import functionWords from './englishFunctionWords.json';
+import functionWords from './englishFunctionWords.json' with { type: 'json' };
 import { createSense, moveToFront, removeAsides } from './glosses';
 import { getDefinition, listExamples, loadWordNet, type WordNetSense } from './wordnet';
 import { readText } from '../importing/readInput';
