@@ -4,7 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +21,8 @@ interface SheetProps {
   isTitleHidden?: boolean;
   /** Blocks closing by swipe, backdrop and back button, as while there is unsaved input. */
   isLocked?: boolean;
+  /** The main action, pinned under content that scrolls. */
+  footer?: ReactNode;
   /** Called when the learner closes the sheet. The parent then stops rendering it. */
   onClose: () => void;
   children: ReactNode;
@@ -31,6 +33,7 @@ export function Sheet({
   title,
   isTitleHidden = false,
   isLocked = false,
+  footer,
   onClose,
   children,
 }: SheetProps) {
@@ -39,6 +42,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = insets.bottom + spacing.md;
 
   const handleBackPress = useEffectEvent(() => {
     if (!isLocked) onClose();
@@ -90,24 +95,37 @@ export function Sheet({
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SurfaceContext value="card">
-          <View
-            role="dialog"
-            aria-label={title}
-            aria-modal
-            onAccessibilityEscape={onClose}
-            style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-          >
-            {!isTitleHidden && (
-              <AppText role="heading" variant="heading">
-                {title}
-              </AppText>
-            )}
-            {children}
-          </View>
-        </SurfaceContext>
-      </BottomSheetScrollView>
+      <SurfaceContext value="card">
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={styles.dialog}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}
+            >
+              {!isTitleHidden && (
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+              )}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          {/* The sheet takes its height from the scrolling content, so the footer overlaps that content's padding. */}
+          {footer && (
+            <View
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
+            >
+              {footer}
+            </View>
+          )}
+        </View>
+      </SurfaceContext>
     </BottomSheetModal>
   );
 }
@@ -141,6 +159,13 @@ const useStyles = createThemedStyles((colors) => ({
     marginVertical: spacing.sm,
     borderRadius: radius.full,
     backgroundColor: colors.outline,
+  },
+  dialog: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER + spacing.xs,
+    paddingTop: spacing.md,
+    backgroundColor: colors.card,
   },
   content: { gap: spacing.md, paddingHorizontal: GUTTER + spacing.xs, paddingTop: spacing.xs },
 }));
