@@ -1,0 +1,80 @@
+import type { Language } from '@phrasefinch/contract/languages';
+import type { Ref } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { spacing } from '@/theme/metrics';
+import { textVariants } from '@/theme/typography';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { type Cell, type CellPart, type Marks, splitCellByMarks } from './cells';
+
+/** The part of the reading line height that lies between the marks of two lines. */
+const LINE_GAP = 4;
+const UNDERLINE_WIDTH = 2;
+
+interface ReadingCellProps {
+  sentence: string;
+  cell: Cell;
+  marks: Marks;
+  language: Language;
+  ref: Ref<View>;
+}
+
+/** One token of running text. It is a view of its own, because nested text cannot be measured. */
+export function ReadingCell({ sentence, cell, marks, language, ref }: ReadingCellProps) {
+  const styles = useStyles();
+
+  function getMarkStyle({ start, end, mark }: CellPart) {
+    if (mark === 'none') return undefined;
+    const ranges = mark === 'saved' ? marks.savedRanges : marks.selectedRanges;
+    return [
+      ranges.some((range) => range.start === start) && styles.markStart,
+      ranges.some((range) => range.end === end) && styles.markEnd,
+      styles[mark],
+    ];
+  }
+
+  return (
+    <View ref={ref} collapsable={false} style={styles.cell}>
+      {splitCellByMarks(cell, marks).map((part) => (
+        <AppText
+          key={part.start - cell.start}
+          variant="reading"
+          language={language}
+          color={part.mark === 'selected' ? 'onPrimary' : 'textPrimary'}
+          style={[styles.text, getMarkStyle(part)]}
+        >
+          {sentence.slice(part.start, part.end).replace(/\s+/g, ' ')}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+// No mark changes a cell's size, so the text never reflows under the finger.
+const useStyles = createThemedStyles((colors) => ({
+  cell: { flexDirection: 'row', maxWidth: '100%', paddingVertical: LINE_GAP / 2 },
+  text: { flexShrink: 1, lineHeight: textVariants.reading.lineHeight - LINE_GAP },
+  saved: {
+    marginBottom: -UNDERLINE_WIDTH,
+    borderBottomWidth: UNDERLINE_WIDTH,
+    borderBottomColor: colors.savedUnderline,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    backgroundColor: colors.warningSoft,
+  },
+  selected: { backgroundColor: colors.primary },
+  markStart: {
+    marginLeft: -spacing.xs / 2,
+    paddingLeft: spacing.xs / 2,
+    borderTopLeftRadius: spacing.xs,
+    borderBottomLeftRadius: spacing.xs,
+  },
+  markEnd: {
+    marginRight: -spacing.xs / 2,
+    paddingRight: spacing.xs / 2,
+    borderTopRightRadius: spacing.xs,
+    borderBottomRightRadius: spacing.xs,
+  },
+}));

@@ -1,0 +1,124 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type AccessibilityActionEvent, Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { AppText } from '@/components/AppText';
+import { useDirection } from '@/features/directions/activeDirection';
+import type { TextRange } from '@/text/ranges';
+import { tokenizeSentence } from '@/text/tokens';
+import { PRESSED_OPACITY } from '@/theme/metrics';
+
+import { type Cell, createCells, getMark, overlapsAny } from './cells';
+import { useConfirmedSpanStore } from './confirmedSpanStore';
+import { ReadingCell } from './ReadingCell';
+import { TokenChip } from './TokenChip';
+import { useSavedRanges } from './useSavedRanges';
+import { LONG_PRESS_GUARD_PROPS, useSpanGesture } from './useSpanGesture';
+
+const SAVE_WORDS_ACTION = 'saveWords';
+
+interface SelectableSentenceProps {
+  sentence: string;
+  /** `reading` is running text for the player, where a tap is `onTapSentence`; `chips` has a button for each token. */
+  variant: 'reading' | 'chips';
+  onTapSentence?: () => void;
+  onTapToken?: (token: TextRange) => void;
+  /** Long-press and drag has ended on this span. */
+  onSelectSpan: (range: TextRange) => void;
+  /** The screen reader's "Save words" action. */
+  onRequestAdjust: () => void;
+}
+
+/** Tokenizes in the active direction's target language and highlights saved items by itself. */
+export function SelectableSentence({
+  sentence,
+  variant,
+  onTapSentence,
+  onTapToken,
+  onSelectSpan,
+  onRequestAdjust,
+}: SelectableSentenceProps) {
+  const { t } = useTranslation();
+  const language = useDirection().targetLang;
+  const tokens = useMemo(() => tokenizeSentence(sentence, language), [sentence, language]);
+  const cells = useMemo(() => createCells(sentence, tokens), [sentence, tokens]);
+  const savedRanges = useSavedRanges(sentence, tokens);
+  const confirmedRanges = useConfirmedSpanStore(({ span }) =>
+    span?.sentence === sentence ? span.ranges : null,
+  );
+  const { gesture, containerRef, setCellView, draggedRange } = useSpanGesture(tokens, onSelectSpan);
+  const selectedRanges = draggedRange ? [draggedRange] : (confirmedRanges ?? []);
+  const marks = { savedRanges, selectedRanges };
+
+  const controlProps = {
+    ...LONG_PRESS_GUARD_PROPS,
+    accessibilityActions:
+      tokens.length > 0 ? [{ name: SAVE_WORDS_ACTION, label: t('saving.saveWords') }] : [],
+    onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) => {
+      if (nativeEvent.actionName === SAVE_WORDS_ACTION) onRequestAdjust();
+    },
+  };
+
+  // Keys are indexes, so that a recycled row updates its views instead of replacing them.
+  function renderCell(cell: Cell, index: number) {
+    const { text, start, end } = cell.token;
+    if (variant === 'reading') {
+      return (
+        <ReadingCell
+          key={index}
+          ref={(view) => setCellView(index, view)}
+          sentence={sentence}
+          cell={cell}
+          marks={marks}
+          language={language}
+        />
+      );
+    }
+    return (
+      <TokenChip
+        key={index}
+        ref={(view) => setCellView(index, view)}
+        text={sentence.slice(cell.start, cell.end)}
+        mark={getMark(cell.token, marks)}
+        language={language}
+        aria-label={text}
+        accessibilityHint={overlapsAny(cell.token, savedRanges) ? t('saving.saved') : undefined}
+        onPress={() => onTapToken?.({ start, end })}
+        {...controlProps}
+      />
+    );
+  }
+
+  const content = (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        ref={containerRef}
+        collapsable={false}
+        aria-hidden={variant === 'reading'}
+        style={styles.cells}
+      >
+        {cells.length > 0 ? cells.map(renderCell) : <AppText variant="reading">{sentence}</AppText>}
+      </View>
+    </GestureDetector>
+  );
+  if (variant === 'chips') return content;
+  return (
+    <Pressable
+      role="button"
+      aria-label={sentence}
+      accessibilityLanguage={language}
+      onPress={() => onTapSentence?.()}
+      {...controlProps}
+      style={({ pressed }) => [styles.sentence, pressed && !draggedRange && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  sentence: { flexShrink: 1 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap' },
+  pressed: { opacity: PRESSED_OPACITY },
+});
