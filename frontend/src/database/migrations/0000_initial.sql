@@ -3,6 +3,7 @@ CREATE TABLE `ai_messages` (
 	`thread_id` text NOT NULL,
 	`role` text NOT NULL,
 	`text` text NOT NULL,
+	`status` text DEFAULT 'complete' NOT NULL,
 	`latency_ms` integer,
 	`style` text NOT NULL,
 	`created_at` integer NOT NULL,
@@ -10,11 +11,13 @@ CREATE TABLE `ai_messages` (
 );
 --> statement-breakpoint
 CREATE INDEX `ai_messages_by_thread` ON `ai_messages` (`thread_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `ai_messages_by_style` ON `ai_messages` (`style`,`created_at`) WHERE latency_ms IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `ai_threads` (
 	`id` text PRIMARY KEY NOT NULL,
 	`direction_id` text NOT NULL,
 	`mode` text NOT NULL,
 	`segment_id` text,
+	`items` text DEFAULT '[]' NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`direction_id`) REFERENCES `directions`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`segment_id`) REFERENCES `segments`(`id`) ON UPDATE no action ON DELETE cascade
