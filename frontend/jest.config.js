@@ -4,7 +4,7 @@ const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   // These packages ship ES modules only, so they are transformed like jest-expo's own list.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@formatjs|@gorhom|@shopify|@exodus|'),
+    pattern.replace('(?!(', '(?!(@formatjs|@gorhom|@shopify|@exodus|p-limit|yocto-queue|'),
   ),
 };
 

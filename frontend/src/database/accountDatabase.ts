@@ -36,6 +36,8 @@ function createQueryable(execute: SqliteConnection['execute']): Queryable {
       // For `get`, Drizzle expects the first row or undefined, although its type says an array.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // This driver reads `casing` only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }

@@ -14,14 +14,17 @@ export async function insertRows<Table extends SQLiteTable>(
   table: Table,
   rows: Table['$inferSelect'][],
 ): Promise<void> {
-  const columnKeys = Object.keys(getTableColumns(table));
-  const columnValues = sql.raw(columnKeys.map((_, index) => `value ->> ${index}`).join(', '));
+  const columns = Object.entries(getTableColumns(table));
+  const columnValues = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+
+  function encodeRow(row: Table['$inferSelect']): unknown[] {
+    return columns.map(([key, column]) =>
+      row[key] === null ? null : column.mapToDriverValue(row[key]),
+    );
+  }
+
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const batch = rows
-      .slice(start, start + ROWS_PER_STATEMENT)
-      .map((row) => columnKeys.map((key) => row[key]));
-    await database
-      .insert(table)
-      .select(sql`SELECT ${columnValues} FROM json_each(${JSON.stringify(batch)})`);
+    const batch = JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT).map(encodeRow));
+    await database.insert(table).select(sql`SELECT ${columnValues} FROM json_each(${batch})`);
   }
 }

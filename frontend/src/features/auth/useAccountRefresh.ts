@@ -1,0 +1,56 @@
+import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { fetchAccount, updateAccount } from '@/api/account';
+import type { ApiClient } from '@/api/apiClient';
+import { ApiError } from '@/api/apiError';
+import { setIsOnline, useIsOnline } from '@/api/connectivity';
+import { reportError } from '@/services/crashReporting';
+import { useServices } from '@/services/services';
+
+import { saveAccount } from './sessionStore';
+import { getTimeZone } from './timeZone';
+
+const RECONNECT_INTERVAL_MS = 15_000;
+
+/** Keeps the cached account and the online state current. Returns the function that refreshes both. */
+export function useAccountRefresh(apiClient: ApiClient): () => Promise<void> {
+  const { network, secureStore } = useServices();
+  const isOnline = useIsOnline();
+
+  const refreshAccount = useCallback(async () => {
+    try {
+      const account = await fetchAccount(apiClient);
+      await saveAccount(secureStore, account);
+      const timeZone = getTimeZone();
+      if (account.timeZone !== timeZone)
+        await saveAccount(secureStore, await updateAccount(apiClient, { timeZone }));
+    } catch (error) {
+      // The client has already recorded an unreachable server or an expired session.
+      if (!(error instanceof ApiError)) reportError(error);
+    }
+  }, [apiClient, secureStore]);
+
+  useEffect(() => {
+    void refreshAccount();
+    const unsubscribeFromNetwork = network.subscribe((isConnected) => {
+      if (isConnected) void refreshAccount();
+      else setIsOnline(false);
+    });
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void refreshAccount();
+    });
+    return () => {
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+    };
+  }, [network, refreshAccount]);
+
+  useEffect(() => {
+    if (isOnline) return;
+    const timer = setInterval(() => void refreshAccount(), RECONNECT_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isOnline, refreshAccount]);
+
+  return refreshAccount;
+}

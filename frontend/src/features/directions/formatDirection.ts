@@ -1,0 +1,10 @@
+import { LANGUAGE_LABELS } from '@/i18n/languageLabels';
+
+import type { LanguagePair } from './directionRepository';
+
+export function formatDirection(
+  { baseLang, targetLang }: LanguagePair,
+  form: 'endonym' | 'abbreviation' = 'endonym',
+): string {
+  return `${LANGUAGE_LABELS[baseLang][form]} → ${LANGUAGE_LABELS[targetLang][form]}`;
+}

@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+
+import type { AccountScope } from '@/database/scope';
+import { loadActiveDirection } from '@/features/directions/activeDirection';
+import { reportError } from '@/services/crashReporting';
+import { useServices } from '@/services/services';
+
+type DatabaseState =
+  | { status: 'opening' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'open'; scope: AccountScope };
+
+/** Keeps the account's database open while mounted. A failure never deletes or replaces the file. */
+export function useAccountDatabase(accountId: string) {
+  const { databaseFiles, getNow } = useServices();
+  const [state, setState] = useState<DatabaseState>({ status: 'opening' });
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    const databasePromise = databaseFiles.openDatabase(accountId);
+    databasePromise
+      .then(async (database) => {
+        const scope = { accountId, database, getNow };
+        await loadActiveDirection(scope);
+        setState({ status: 'open', scope });
+      })
+      .catch((error: unknown) => {
+        reportError(error);
+        setState({ status: 'failed', error });
+      });
+    return () => {
+      // A database that failed to open, or that account deletion closed, has nothing left to close.
+      void Promise.allSettled([databasePromise.then((database) => database.close())]);
+    };
+  }, [accountId, databaseFiles, getNow, attemptCount]);
+
+  function reopenDatabase() {
+    setState({ status: 'opening' });
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return { state, reopenDatabase };
+}
