@@ -1,0 +1,12 @@
+import type { Network } from '@/services/network';
+
+export function createBrowserNetwork(): Network {
+  return {
+    subscribe(listener) {
+      const controller = new AbortController();
+      window.addEventListener('online', () => listener(true), { signal: controller.signal });
+      window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+      return () => controller.abort();
+    },
+  };
+}

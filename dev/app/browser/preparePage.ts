@@ -1,0 +1,47 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Asset } from 'expo-asset';
+import { BackHandler, TextInput } from 'react-native';
+
+import { FONT_FAMILY } from '@/theme/typography';
+
+import { lockScrollingAfterLongPress } from './longPressScrollLock';
+import { mountDevControls } from '../../controls/mountDevControls';
+
+const INTER_MODULES = {
+  400: Inter_400Regular,
+  500: Inter_500Medium,
+  600: Inter_600SemiBold,
+  700: Inter_700Bold,
+};
+
+/** The phone build embeds these fonts through the expo-font config plugin. */
+function registerFonts(): void {
+  for (const [weight, fontModule] of Object.entries(INTER_MODULES)) {
+    const fontFace = new FontFace(FONT_FAMILY, `url("${Asset.fromModule(fontModule).uri}")`, {
+      weight,
+    });
+    document.fonts.add(fontFace);
+    void fontFace.load();
+  }
+}
+
+/** Supplies what a phone build has and react-native-web lacks, and adds the dev controls. */
+export function preparePage(controlUrl: string): void {
+  registerFonts();
+  // BottomSheetTextInput calls this on blur.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+  });
+  // A browser has no hardware back button, and react-native-web logs an error for each listener.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
+  lockScrollingAfterLongPress();
+  const style = document.createElement('style');
+  // TextField draws its own focus outline, and a phone selects no text on a long press.
+  style.textContent =
+    '#root :is(input, textarea) { outline: none; user-select: text } #root { user-select: none }';
+  document.head.append(style);
+  mountDevControls(controlUrl);
+}
