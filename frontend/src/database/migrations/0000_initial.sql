@@ -31,6 +31,10 @@ CREATE TABLE `dict_entries` (
 	`headword` text NOT NULL,
 	`reading` text,
 	`senses` text NOT NULL,
+	`gloss_lang` text NOT NULL,
+	`is_gloss_converted` integer NOT NULL,
+	`sources` text NOT NULL,
+	`other_entries` text NOT NULL,
 	`fetched_at` integer NOT NULL
 );
 --> statement-breakpoint
