@@ -94,7 +94,8 @@ export const DICTIONARY_SOURCES: Record<DictionarySourceId, DictionarySource> = 
   supplement: {
     name: 'Phrasefinch supplement (model-written)',
     licence: 'Part of Phrasefinch',
-    attribution: 'Short meanings of English function words, written by a language model.',
+    attribution:
+      'First meanings of English function words and phrasal verbs, written by a language model.',
   },
   demo: {
     name: 'Demo dictionary (model-written)',

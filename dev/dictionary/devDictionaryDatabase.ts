@@ -3,9 +3,7 @@ import { runWithDatabase } from '@phrasefinch/backend/dictionary/importing/impor
 import type { Language } from '@phrasefinch/contract/languages';
 
 import { importMissingDictionaries } from './importMissingDictionaries';
-import { prepareDevDatabase } from '../runner/devDatabase';
-
-const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/phrasefinch_dev';
+import { DEFAULT_DATABASE_URL, prepareDevDatabase } from '../runner/devDatabase';
 
 /** Returns the address of the database that `npm run dev` uses, which is created if it is missing. */
 export async function prepareDatabaseUrl(): Promise<string> {

@@ -1,12 +1,21 @@
 import { createReadStream } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { compose } from 'node:stream';
+import { type Duplex, pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
 import { fileTypeFromBuffer } from 'file-type';
 
 const MAX_LINE_LENGTH = 20_000_000;
+const ARCHIVE_EXTENSIONS = new Set(['7z', 'bz2', 'rar', 'tar', 'tar.gz', 'xz', 'zip', 'zst']);
+
+/** A failure at either end is thrown to whoever iterates over the result. */
+export function pipeThrough<Item>(
+  source: AsyncIterable<unknown>,
+  transform: Duplex,
+): AsyncIterable<Item> {
+  return pipeline(source, transform, () => undefined);
+}
 
 function isUrl(location: string): boolean {
   return /^https?:\/\//i.test(location);
@@ -41,8 +50,8 @@ async function* readUncompressedBytes(location: string): AsyncGenerator<Uint8Arr
     yield* chunks;
   }
   const extension = (await fileTypeFromBuffer(firstChunk))?.ext;
-  if (extension === 'gz') return yield* compose(readAllChunks(), createGunzip());
-  if (extension === undefined || extension === 'xml') return yield* readAllChunks();
+  if (extension === 'gz') return yield* pipeThrough<Uint8Array>(readAllChunks(), createGunzip());
+  if (!extension || !ARCHIVE_EXTENSIONS.has(extension)) return yield* readAllChunks();
   await chunks.return(undefined);
   throw new Error(
     `The input is a .${extension} file. Extract it, and import the plain or gzip text`,

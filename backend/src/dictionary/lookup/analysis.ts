@@ -7,6 +7,8 @@ export interface Candidate {
   key: string;
   penalty: number;
   partOfSpeech?: PartOfSpeech;
+  /** The reading in context, which tells Japanese homographs apart. */
+  reading?: string;
 }
 
 /** The key of a longer expression, in a language without spaces. */
@@ -25,13 +27,3 @@ export interface Analysis {
 
 /** The longest text, in characters, that is split into parts or extended to a phrase. */
 export const MAX_COMPOUND_LENGTH = 12;
-
-/** Lists the proper prefixes of key, the longest first and least penalized. */
-export function listPrefixCandidates(key: string, penaltyStep: number): Candidate[] {
-  const characters = Array.from(key);
-  const maxLength = Math.min(characters.length - 1, MAX_COMPOUND_LENGTH);
-  return Array.from({ length: maxLength }, (_, index) => ({
-    key: characters.slice(0, maxLength - index).join(''),
-    penalty: index * penaltyStep,
-  }));
-}

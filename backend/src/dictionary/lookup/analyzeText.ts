@@ -1,14 +1,9 @@
 import { isSpacedLanguage, type Language } from '@phrasefinch/contract/languages';
 
-import {
-  type Analysis,
-  type Candidate,
-  listPrefixCandidates,
-  MAX_COMPOUND_LENGTH,
-} from './analysis';
+import { type Analysis, type Candidate, MAX_COMPOUND_LENGTH } from './analysis';
 import { analyzeEuropean, listEuropeanFallbacks } from './european';
 import { analyzeJapanese } from './japanese';
-import { analyzeKorean } from './korean';
+import { analyzeKorean, listKoreanFallbacks } from './korean';
 import { isChinese } from '../chineseScripts';
 import { createLookupKey } from '../lookupKey';
 import { MISMATCH_PENALTY } from '../scores';
@@ -44,15 +39,16 @@ export function listFallbackCandidates(language: Language, headword: string): Ca
   const key = createLookupKey(headword).replace(/^\p{P}+|\p{P}+$/gu, '');
   if (key === '') return [];
   const wholeText = { key, penalty: 0 };
-  if (isSpacedLanguage(language) && language !== 'ko') {
-    return [wholeText, ...listEuropeanFallbacks(language, key)];
-  }
   if (key.includes(' ')) return [wholeText];
-  // A counter follows its number: 3개 and 50周年 are listed as 개 and 周年.
-  const word = key.replace(/^[\d.,]+(?=\p{L})/u, '');
-  const prefixes = listPrefixCandidates(word, MISMATCH_PENALTY).map((prefix) => ({
-    ...prefix,
-    penalty: prefix.penalty + MISMATCH_PENALTY,
+  if (language === 'ko') return listKoreanFallbacks(key);
+  if (isSpacedLanguage(language)) return [wholeText, ...listEuropeanFallbacks(language, key)];
+  // A counter follows its number: 50周年 is listed as 周年.
+  const characters = Array.from(key.replace(/^[\d.,]+(?=\p{L})/u, '')).slice(
+    0,
+    MAX_COMPOUND_LENGTH,
+  );
+  return characters.map((_, droppedCount) => ({
+    key: characters.slice(0, characters.length - droppedCount).join(''),
+    penalty: droppedCount * MISMATCH_PENALTY,
   }));
-  return [{ key: word, penalty: 0 }, ...prefixes];
 }

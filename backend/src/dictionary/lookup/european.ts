@@ -100,7 +100,6 @@ function listCompoundHeads(language: Language, key: string): string[] {
 
 /** Lists guesses for a single word that has no entry and is no listed form. */
 export function listEuropeanFallbacks(language: Language, key: string): Candidate[] {
-  if (key.includes(' ')) return [];
   const stems = applyRules(ENDING_RULES[language], key);
   // An attached Spanish pronoun moves the written accent: "dámelo" is "da" + "me" + "lo".
   const unaccentedStems = language === 'es' ? stems.map(removeAcuteAccents) : [];

@@ -19,6 +19,7 @@ const PARTS_OF_SPEECH: Record<string, PartOfSpeech> = {
   形容詞: 'adjective',
   助詞: 'particle',
 };
+const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
 const POTENTIAL_ENDINGS = 'えけげせてねべめれ';
 const PLAIN_ENDINGS = 'うくぐすつぬぶむる';
 
@@ -33,6 +34,21 @@ function loadTokenizer(): Promise<Tokenizer<IpadicFeatures>> {
 
 function getBaseForm(token: IpadicFeatures): string {
   return token.basic_form === '*' ? token.surface_form : token.basic_form;
+}
+
+function findPartOfSpeech({ pos, pos_detail_1: detail }: IpadicFeatures): PartOfSpeech | undefined {
+  // IPADIC also files pronouns, counters and な-adjectives under nouns.
+  if (pos === '名詞') return detail === '一般' || detail === '非自立' ? 'noun' : undefined;
+  return PARTS_OF_SPEECH[pos];
+}
+
+/** Returns the reading in hiragana, for an uninflected word that is written with kanji. */
+function findReading(token: IpadicFeatures): string | undefined {
+  if (token.surface_form !== token.basic_form || !/\p{Script=Han}/u.test(token.basic_form))
+    return undefined;
+  return token.reading?.replace(/[ァ-ヶ]/g, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
+  );
 }
 
 function isEnding({ pos, pos_detail_1: detail, surface_form: surface }: IpadicFeatures): boolean {
@@ -62,9 +78,10 @@ function listLemmaCandidates(tokens: IpadicFeatures[]): Candidate[] {
     const droppedWords = tokens.slice(index + 1).filter(isContentWord);
     if (droppedWords.some((word) => word.basic_form !== 'する')) return [];
     const penalty = droppedWords.length * INFLECTION_PENALTY;
-    const partOfSpeech = index === 0 ? PARTS_OF_SPEECH[token.pos] : undefined;
+    const partOfSpeech = index === 0 ? findPartOfSpeech(token) : undefined;
+    const reading = index === 0 ? findReading(token) : undefined;
     const plainVerb = token.pos === '動詞' ? findPlainVerb(key) : undefined;
-    const candidates: Candidate[] = [{ key, penalty, partOfSpeech }];
+    const candidates: Candidate[] = [{ key, penalty, partOfSpeech, reading }];
     if (plainVerb) candidates.push({ key: plainVerb, penalty: MISMATCH_PENALTY, partOfSpeech });
     return candidates;
   });

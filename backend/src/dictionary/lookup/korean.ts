@@ -1,7 +1,7 @@
 import type { PartOfSpeech } from '@phrasefinch/contract/dictionary';
 import { Garu, type POS, type Token } from 'garu-ko';
 
-import type { Analysis, Candidate } from './analysis';
+import { type Analysis, type Candidate, MAX_COMPOUND_LENGTH } from './analysis';
 import { createLookupKey } from '../lookupKey';
 import { splitWords } from '../phrases/words';
 import { INFLECTION_PENALTY, MISMATCH_PENALTY } from '../scores';
@@ -39,6 +39,22 @@ function listLemmaCandidates(analyzer: Garu, key: string): Candidate[] {
       };
     })
     .reverse();
+}
+
+/** Lists the parts of a word that the analyzer misread, or of a compound that has no entry. */
+export function listKoreanFallbacks(key: string): Candidate[] {
+  const word = (/\p{Script=Hangul}+/u.exec(key)?.[0] ?? '').slice(0, MAX_COMPOUND_LENGTH);
+  const candidates: Candidate[] = [];
+  for (let start = 0; start < word.length; start++) {
+    // One syllable from the middle of a word spells something by chance.
+    const minLength = start === 0 ? 1 : 2;
+    for (let length = word.length - start; length >= minLength; length--) {
+      const part = word.slice(start, start + length);
+      const penalty = (word.length - length + Number(start > 0) / 2) * MISMATCH_PENALTY;
+      candidates.push({ key: part, penalty }, { key: `${part}다`, penalty });
+    }
+  }
+  return candidates;
 }
 
 export async function analyzeKorean(headword: string, followingText: string): Promise<Analysis> {

@@ -4,9 +4,12 @@ import { isSpacedLanguage, type Language } from '@phrasefinch/contract/languages
 import type { Candidate } from './analysis';
 import { convertScript, getOtherScript, isChinese } from '../chineseScripts';
 import type { Match } from '../repository';
-import { MISMATCH_PENALTY, SPELLING_PENALTY } from '../scores';
+import { INFLECTION_PENALTY, MISMATCH_PENALTY, RARE_WORD_SCORE, SPELLING_PENALTY } from '../scores';
 
-export interface RankingContext {
+/** Below this, a match is shown only when there is no better one. */
+const MIN_ALTERNATIVE_SCORE = RARE_WORD_SCORE - INFLECTION_PENALTY - SPELLING_PENALTY;
+
+interface RankingContext {
   lang: Language;
   baseLang: Language;
   headword: string;
@@ -48,8 +51,14 @@ function scoreMatch(match: Match, tappedText: string, candidate?: Candidate): Sc
     match.formPenalty +
     (candidate?.penalty ?? 0) +
     (hasOtherPartOfSpeech ? MISMATCH_PENALTY : 0) +
+    (candidate?.reading && candidate.reading !== match.reading ? INFLECTION_PENALTY : 0) +
     calculateCasePenalty(tappedText, match.headword);
   return { match, score: match.score - penalty, partOfSpeech };
+}
+
+/** On a tie the shorter headword wins: "make do with" before "make do with something". */
+function compareMatches(first: ScoredMatch, second: ScoredMatch): number {
+  return second.score - first.score || first.match.headword.length - second.match.headword.length;
 }
 
 /** Lower is better: the base language before English, then real data before the demo's. */
@@ -117,7 +126,7 @@ export function rankMatches(
         candidates.find((candidate) => candidate.key === match.key),
       ),
     )
-    .sort((first, second) => second.score - first.score);
+    .sort(compareMatches);
   const groups = new Map<string, ScoredMatch[]>();
   for (const scored of scoredMatches) {
     // Sources agree on kana and pinyin, which tell words apart, but not on phonetic notation.
@@ -126,7 +135,8 @@ export function rankMatches(
   }
   return [...groups.values()]
     .flatMap((group) => mergeHomographs(selectDictionary(group, baseLang)))
-    .sort((first, second) => second.score - first.score)
+    .sort(compareMatches)
+    .filter(({ score }, index) => index === 0 || score >= MIN_ALTERNATIVE_SCORE)
     .map(({ match }) => match);
 }
 

@@ -35,6 +35,10 @@ const ENGLISH_PLACEHOLDERS = new Map<string, string>([
 const SEPARABLE_PARTICLES = new Set(['apart', 'aside', 'away', 'back', 'down', 'off', 'out', 'up']);
 /** Also prepositions, so "put it on" is a phrasal verb only where no noun follows. */
 const AMBIGUOUS_PARTICLES = new Set(['around', 'in', 'on', 'over', 'through']);
+/** Dictionaries list "de la" and "he is", which are no phrases to learn. */
+const TRIVIAL_SECOND_WORDS = new Set(
+  "the is be been el la los las un una le les l' une des".split(' '),
+);
 const REFLEXIVE_PRONOUNS = new Set(['se', "s'", 'sich']);
 
 function splitElements(language: Language, key: string): string[] {
@@ -83,6 +87,7 @@ export function listPhrasePatterns(language: Language, key: string): PhrasePatte
   if (!isSpacedLanguage(language) || !key.includes(' ')) return [];
   const elements = splitElements(language, key);
   if (elements.length > MAX_PHRASE_WORD_COUNT) return [];
+  if (elements.length === 2 && TRIVIAL_SECOND_WORDS.has(elements[1] ?? '')) return [];
   return [elements, ...listVariants(language, elements)].flatMap(createPattern);
 }
 

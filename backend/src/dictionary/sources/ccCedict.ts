@@ -66,8 +66,17 @@ function createEntry(record: CedictRecord, lang: ChineseLanguage): SourceEntry {
     );
   const variantForms = glosses.flatMap((gloss): SourceForm[] => {
     const standardSpelling = VARIANT_PATTERN.exec(gloss)?.[1];
+    // An erhua variant adds a syllable. Any other shares its standard spelling's reading.
+    const standardReading = gloss.startsWith('erhua') ? undefined : reading;
     return standardSpelling
-      ? [{ form: headword, headword: standardSpelling, penalty: INFLECTION_PENALTY }]
+      ? [
+          {
+            form: headword,
+            headword: standardSpelling,
+            reading: standardReading,
+            penalty: INFLECTION_PENALTY,
+          },
+        ]
       : [];
   });
   const ownGlosses = glosses.filter((gloss) => !VARIANT_PATTERN.test(gloss));

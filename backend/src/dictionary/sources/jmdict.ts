@@ -39,6 +39,7 @@ const PARTS_OF_SPEECH: [RegExp, PartOfSpeech][] = [
 /** The tag nf01 marks the 500 words most frequent in newspapers, nf02 the next 500, and so on. */
 const WORDS_PER_FREQUENCY_BAND = 500;
 const UNCOMMON_WORD_RANK = 20_000;
+const MAX_SENSE_BONUS = 4;
 
 function listTexts(element: XmlElement | undefined, name: string): string[] {
   return findChildren(element, name).map((child) => child.text.trim());
@@ -103,7 +104,11 @@ function createEntries(element: XmlElement): SourceEntry[] {
   const isGrammarWord = /^(?:prt|cop|aux-v|vs-i)$/.test(
     listTexts(senseElements[0], 'pos')[0] ?? '',
   );
-  const score = isGrammarWord && bestScore >= COMMON_WORD_SCORE ? FUNCTION_WORD_SCORE : bestScore;
+  const frequencyScore =
+    isGrammarWord && bestScore >= COMMON_WORD_SCORE ? FUNCTION_WORD_SCORE : bestScore;
+  const sensesByLanguage = groupSenses(senseElements);
+  // Homographs often have the same tags, and the one with more senses is the more common.
+  const score = frequencyScore + Math.min(sensesByLanguage.get('en')?.length ?? 0, MAX_SENSE_BONUS);
   const forms = spellings.map((spelling): SourceForm => {
     const rarityPenalty = Math.min(bestScore - calculateSpellingScore(spelling), MISMATCH_PENALTY);
     const form = [...listTexts(spelling, 'keb'), ...listTexts(spelling, 'reb')].join('');
@@ -111,7 +116,7 @@ function createEntries(element: XmlElement): SourceEntry[] {
     return { form, reading, penalty: Math.max(basePenalty, rarityPenalty) };
   });
 
-  return Array.from(groupSenses(senseElements), ([glossLang, senses]) => ({
+  return Array.from(sensesByLanguage, ([glossLang, senses]) => ({
     lang: 'ja',
     glossLang,
     headword,

@@ -32,6 +32,8 @@ const PARTS_OF_SPEECH: Record<string, PartOfSpeech> = {
 /** A typical frequency rank for the beginner and intermediate vocabulary levels. */
 const LEVEL_RANKS: Record<string, number> = { 초급: 1_000, 중급: 6_000 };
 const ADVANCED_RANK = 30_000;
+/** Each language says "(no equivalent expression)" in its own words. */
+const NO_EQUIVALENT_PATTERN = /^[(（][^()（）]*[)）]$/;
 const DOUBLY_ESCAPED_CHARACTERS: Record<string, string> = {
   quot: '"',
   apos: "'",
@@ -67,20 +69,29 @@ function listExamples(sense: XmlElement): Sense['examples'] {
     .map((example) => ({ text: getFeature(example, 'example') }));
 }
 
+function findEquivalent(sense: XmlElement, languageName: string): XmlElement | undefined {
+  return findChildren(sense, 'Equivalent').find(
+    (element) => getFeature(element, 'language') === languageName,
+  );
+}
+
 function translateSense(
   sense: XmlElement,
   languageName: string,
 ): Pick<Sense, 'gloss' | 'definition'> | undefined {
-  const equivalent = findChildren(sense, 'Equivalent').find(
-    (element) => getFeature(element, 'language') === languageName,
-  );
+  const equivalent = findEquivalent(sense, languageName);
   const lemma = getFeature(equivalent, 'lemma');
-  const definition = getFeature(equivalent, 'definition');
-  // A lemma in parentheses says that the language has no equivalent word.
-  if (/^(?:[(（][^()（）]*[)）])?$/.test(lemma))
+  const definition = getFeature(equivalent, 'definition') || undefined;
+  // Where Chinese has no equivalent, a one-word English lemma is only a romanization: "su" for 수.
+  const isRomanization =
+    languageName === '영어' &&
+    /^[a-z-]+$/.test(lemma) &&
+    NO_EQUIVALENT_PATTERN.test(getFeature(findEquivalent(sense, '중국어'), 'lemma'));
+  if (lemma === '' || isRomanization || NO_EQUIVALENT_PATTERN.test(lemma)) {
     return definition ? { gloss: definition } : undefined;
+  }
   const gloss = languageName === '일본어' ? formatJapaneseGloss(lemma) : createSense(lemma).gloss;
-  return { gloss, definition: definition || undefined };
+  return { gloss, definition };
 }
 
 function createEntries(element: XmlElement): SourceEntry[] {

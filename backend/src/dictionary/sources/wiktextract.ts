@@ -6,19 +6,16 @@ import { z } from 'zod';
 
 import { createSense, moveToFront } from './glosses';
 import { findReading, listTableForms } from './wiktextractForms';
-import { type WiktextractRecord, wiktextractRecordSchema } from './wiktextractRecord';
-import { convertScript, isChinese } from '../chineseScripts';
+import { calculateFormPenalty, estimateScore, isUncommon } from './wiktextractScores';
+import {
+  type WiktextractSense,
+  type WiktextractRecord,
+  wiktextractRecordSchema,
+} from './wiktextractRecord';
+import { convertScript } from '../chineseScripts';
 import { readLines } from '../importing/readInput';
 import type { SourceEntry, SourceForm } from '../importing/sourceEntry';
-import {
-  calculateScore,
-  FUNCTION_WORD_SCORE,
-  INFLECTION_PENALTY,
-  MISMATCH_PENALTY,
-  RARE_WORD_SCORE,
-} from '../scores';
-
-type WiktextractSense = WiktextractRecord['senses'][number];
+import { INFLECTION_PENALTY, MISMATCH_PENALTY } from '../scores';
 
 /** By Wiktionary's language code. Its Chinese mixes both scripts, so glosses take the first. */
 const LANGUAGES_BY_CODE = new Map<unknown, Language[]>([
@@ -45,18 +42,10 @@ const PARTS_OF_SPEECH: [RegExp, PartOfSpeech][] = [
   [/fix$/, 'affix'],
   [/(?:phrase|proverb)$/, 'phrase'],
 ];
-const CLOSED_CLASS_PATTERN = /^(?:article|det|determiner|pron|prep|conj|contraction)$/;
-const MINOR_CLASS_PATTERN = /^(?:name|letter|character|symbol)$/;
-/** "To be", "to have" and "to go", whose forms outnumber any homograph: "est" is rarely "east". */
-const CORE_VERBS = new Set(
-  'be have ser estar haber ir être avoir aller sein haben werden'.split(' '),
-);
-const SINGLE_SENSE_RANK = 30_000;
-const UNCOMMON_LABEL_PATTERN =
-  /\b(?:obsolete|archaic|dated|rare|dialectal|nonstandard|misspelling)\b/i;
 /** A reference that an English gloss makes in words only: 'feminine of "uno"; one'. */
 const REFERENCE_PATTERN =
-  /^(?:\([^)]*\) )?(?:(?:alternative|apocopic|archaic|dated|nonstandard|obsolete|rare|superseded) (?:form|spelling)|(?:feminine|masculine)(?: singular| plural)?|plural|inflection|misspelling|(?:past|present) participle) of "?([\p{L}'-]+)[^;:(]*[;:]?\s*/iu;
+  /^(?:\([^)]*\) )?(?:(?:alternative|apocopic|archaic|dated|nonstandard|obsolete|rare|superseded) (?:form|spelling)|(?:feminine|masculine)(?: singular| plural)?|plural|inflection|misspelling|(?:past|present) participle) of "?([\p{L}'-]+)(?:", |[^;:(]*[;:]?\s*)/iu;
+const INFINITIVE_PATTERN = /^(?:\([^)]*\) )?to /;
 const MAX_EXAMPLE_LENGTH = 160;
 
 /** A record does not say which edition it is from, so the names that kaikki.org uses must. */
@@ -74,18 +63,9 @@ export function findLanguages(code: unknown): Language[] {
   return LANGUAGES_BY_CODE.get(code) ?? [];
 }
 
-function isUncommon({ tags, glosses }: WiktextractSense): boolean {
-  const label = /^(?:\([^)]*\)|\w+ (?:form|spelling) of|misspelling of)/i.exec(glosses[0] ?? '');
-  return UNCOMMON_LABEL_PATTERN.test(`${tags.join(' ')} ${label?.[0]}`);
-}
-
-/** Wiktionary has no frequencies. Grammar words and words with many senses are the frequent ones. */
-function estimateScore({ word, pos, senses }: WiktextractRecord): number {
-  const senseCount = senses.filter((sense) => !isUncommon(sense)).length;
-  if (senseCount === 0 || MINOR_CLASS_PATTERN.test(pos)) return RARE_WORD_SCORE;
-  if (pos === 'verb' && CORE_VERBS.has(word)) return FUNCTION_WORD_SCORE + INFLECTION_PENALTY;
-  if (CLOSED_CLASS_PATTERN.test(pos)) return FUNCTION_WORD_SCORE - Number(pos === 'pron');
-  return calculateScore(SINGLE_SENSE_RANK / senseCount);
+/** Wiktionary lists Chinese words in traditional characters. */
+function simplifyText(text: string, language: Language): string {
+  return language === 'zh-Hans' ? convertScript(text, language) : text;
 }
 
 /** Splits a sense into the words that it points to and the meaning, if any, that it gives itself. */
@@ -99,50 +79,49 @@ function parseSense(sense: WiktextractSense): { lemmas: string[]; meaning: strin
   return { lemmas: lemmas.length > 0 ? lemmas : reference.slice(1), meaning };
 }
 
-function createEntry(record: WiktextractRecord, lang: Language, glossLang: Language): SourceEntry {
-  const convertWord = (text: string) => (lang === 'zh-Hans' ? convertScript(text, lang) : text);
-  const convertGloss = (text: string) =>
-    isChinese(glossLang) ? convertScript(text, glossLang) : text;
-  const partOfSpeech = PARTS_OF_SPEECH.find(([pattern]) => pattern.test(record.pos))?.[1];
-  const reading = findReading(lang, record);
-  const spellings = [record.word, ...listTableForms(lang, record)];
-  if (lang === 'ja' && reading) spellings.push(reading);
-  const forms: SourceForm[] = spellings.map((form) => ({
-    form,
-    partOfSpeech,
-    penalty: INFLECTION_PENALTY,
-  }));
+function listExamples(sense: WiktextractSense, lang: Language): Sense['examples'] {
+  // An example with a reference is a quotation, often centuries old.
+  return moveToFront(sense.examples, (example) => !example.ref)
+    .filter(({ text }) => text !== '' && text.length <= MAX_EXAMPLE_LENGTH)
+    .map(({ text, translation, english }) => ({
+      text: simplifyText(text, lang),
+      translation: translation ?? english,
+    }));
+}
 
+/** Where a file has merged a word's parts of speech, an English infinitive still marks the verb. */
+function findPartOfSpeech(pos: string, meaning: string): PartOfSpeech | undefined {
+  if (pos === 'noun' && INFINITIVE_PATTERN.test(meaning)) return 'verb';
+  return PARTS_OF_SPEECH.find(([pattern]) => pattern.test(pos))?.[1];
+}
+
+function createEntry(record: WiktextractRecord, lang: Language, glossLang: Language): SourceEntry {
+  const { word, pos } = record;
   const senses: Sense[] = [];
+  const forms: SourceForm[] = [];
   for (const sense of moveToFront(record.senses, (candidate) => !isUncommon(candidate))) {
     const { lemmas, meaning } = parseSense(sense);
+    const partOfSpeech = findPartOfSpeech(pos, meaning);
     const penalty = isUncommon(sense) ? MISMATCH_PENALTY : INFLECTION_PENALTY;
     for (const lemma of lemmas) {
-      forms.push({ form: record.word, headword: convertWord(lemma), partOfSpeech, penalty });
+      forms.push({ form: word, headword: simplifyText(lemma, lang), partOfSpeech, penalty });
     }
-    if (!/[\p{L}\p{N}]/u.test(meaning)) continue;
-    // An example with a reference is a quotation, often centuries old.
-    const examples = moveToFront(sense.examples, (example) => !example.ref)
-      .filter(({ text }) => text !== '' && text.length <= MAX_EXAMPLE_LENGTH)
-      .map(({ text, translation, english }) => ({
-        text: convertWord(text),
-        translation: translation ?? english,
-      }));
-    const created = createSense(convertGloss(meaning), partOfSpeech, examples);
-    const isRepeated = senses.some(
-      ({ gloss, definition }) => gloss === created.gloss && definition === created.definition,
-    );
-    if (!isRepeated) senses.push(created);
+    const text = simplifyText(meaning, glossLang).trim();
+    const isRepeated = senses.some(({ gloss, definition }) => (definition ?? gloss) === text);
+    if (/[\p{L}\p{N}]/u.test(text) && !isRepeated) {
+      senses.push(createSense(text, partOfSpeech, listExamples(sense, lang)));
+    }
   }
-  return {
-    lang,
-    glossLang,
-    headword: convertWord(record.word),
-    reading,
-    score: estimateScore(record),
-    senses,
-    forms,
-  };
+
+  const reading = findReading(lang, record);
+  const isVerb = senses.some((sense) => sense.partOfSpeech === 'verb');
+  const partOfSpeech = isVerb ? 'verb' : findPartOfSpeech(pos, '');
+  const kanaForms = lang === 'ja' && reading ? [reading] : [];
+  for (const form of [word, ...kanaForms, ...listTableForms(lang, record)]) {
+    forms.push({ form, partOfSpeech, penalty: calculateFormPenalty(lang, word, form) });
+  }
+  const headword = simplifyText(word, lang);
+  return { lang, glossLang, headword, reading, score: estimateScore(record), senses, forms };
 }
 
 function parseLine(line: string, lineNumber: number): { lang_code?: unknown } | null {

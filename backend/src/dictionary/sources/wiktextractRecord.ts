@@ -49,3 +49,4 @@ export const wiktextractRecordSchema = z.object({
     .default([]),
 });
 export type WiktextractRecord = z.infer<typeof wiktextractRecordSchema>;
+export type WiktextractSense = WiktextractRecord['senses'][number];
