@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import type { TextRange } from '../../text/ranges';
@@ -12,7 +13,7 @@ export const items = sqliteTable(
     kind: text({ enum: ['phrase', 'word'] }).notNull(),
     surface: text().notNull(),
     matchKey: text().notNull(),
-    /** The surface, reading, meaning and note, folded by createSearchKey. */
+    /** The surface, lemma, reading, meaning and note, folded by createSearchText. */
     searchText: text().notNull(),
     lemma: text(),
     reading: text(),
@@ -20,6 +21,8 @@ export const items = sqliteTable(
     meaning: text(),
     note: text(),
     priority: real().notNull(),
+    /** When the clock last changed `priority`, or null if it never has. An earlier clock invalidates it. */
+    priorityValidFrom: integer(),
     /** When the clock next changes `priority`, or null if it never will. */
     priorityExpiresAt: integer(),
     intervalDays: real().notNull(),
@@ -29,10 +32,22 @@ export const items = sqliteTable(
   },
   (table) => [
     uniqueIndex('items_by_match_key').on(table.directionId, table.matchKey),
-    index('items_by_priority').on(table.directionId, table.kind, table.priority, table.dueAt),
+    // With `searchText` in the index, a search reads only the rows that match.
+    index('items_by_priority').on(
+      table.directionId,
+      table.kind,
+      sql`priority DESC`,
+      table.dueAt,
+      table.searchText,
+    ),
     index('items_by_due_time').on(table.directionId, table.dueAt, table.kind),
     index('items_by_priority_expiry').on(table.directionId, table.priorityExpiresAt),
+    index('items_by_priority_validity').on(table.directionId, table.priorityValidFrom),
+    index('items_by_interval').on(table.directionId, table.intervalDays),
     index('items_by_creation').on(table.directionId, table.createdAt),
+    index('items_without_meaning')
+      .on(table.directionId, table.createdAt)
+      .where(sql`meaning IS NULL`),
   ],
 );
 
