@@ -113,6 +113,7 @@ CREATE TABLE `items` (
 	`meaning` text,
 	`note` text,
 	`priority` real NOT NULL,
+	`priority_valid_from` integer,
 	`priority_expires_at` integer,
 	`interval_days` real NOT NULL,
 	`due_at` integer NOT NULL,
@@ -122,10 +123,13 @@ CREATE TABLE `items` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `items_by_match_key` ON `items` (`direction_id`,`match_key`);--> statement-breakpoint
-CREATE INDEX `items_by_priority` ON `items` (`direction_id`,`kind`,`priority`,`due_at`);--> statement-breakpoint
+CREATE INDEX `items_by_priority` ON `items` (`direction_id`,`kind`,priority DESC,`due_at`,`search_text`);--> statement-breakpoint
 CREATE INDEX `items_by_due_time` ON `items` (`direction_id`,`due_at`,`kind`);--> statement-breakpoint
 CREATE INDEX `items_by_priority_expiry` ON `items` (`direction_id`,`priority_expires_at`);--> statement-breakpoint
+CREATE INDEX `items_by_priority_validity` ON `items` (`direction_id`,`priority_valid_from`);--> statement-breakpoint
+CREATE INDEX `items_by_interval` ON `items` (`direction_id`,`interval_days`);--> statement-breakpoint
 CREATE INDEX `items_by_creation` ON `items` (`direction_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `items_without_meaning` ON `items` (`direction_id`,`created_at`) WHERE meaning IS NULL;--> statement-breakpoint
 CREATE TABLE `materials` (
 	`id` text PRIMARY KEY NOT NULL,
 	`direction_id` text NOT NULL,
