@@ -52,6 +52,8 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     rules: {
       ...Object.assign({}, ...tseslint.configs.strict.map((config) => config.rules)),
+      // Metro evaluates a required file on first use, and bundles media files only through require.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(json|jpg|mp3|mp4)$'] }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },

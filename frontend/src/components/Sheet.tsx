@@ -70,6 +70,7 @@ export function Sheet({
     return (
       <BottomSheetBackdrop
         {...props}
+        style={[props.style, styles.backdrop]}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         pressBehavior={isLocked ? 'none' : 'close'}
@@ -141,6 +142,7 @@ function SheetHandle() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  backdrop: { backgroundColor: colors.backdrop },
   background: {
     position: 'absolute',
     top: 0,

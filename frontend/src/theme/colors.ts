@@ -33,6 +33,7 @@ export const lightColors = {
   heroTrack: 'rgba(255, 255, 255, 0.28)',
   heroButtonEdge: '#A9DAF2',
   onHeroButton: '#0A6B9E',
+  backdrop: '#0F172A',
   mediaBackdrop: '#1E2A3C',
   shadow: 'rgba(15, 23, 42, 0.1)',
 };
@@ -66,6 +67,7 @@ export const darkColors: Colors = {
   warningSoft: '#382B0C',
   violet: '#C4A7FF',
   violetSoft: '#2A1F4A',
+  backdrop: '#000000',
   shadow: 'rgba(0, 0, 0, 0.4)',
 };
 
