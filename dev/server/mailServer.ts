@@ -7,7 +7,7 @@ import { SMTPServer, type SMTPServerDataStream } from 'smtp-server';
 
 const CODE_PATTERN = new RegExp(`\\b\\d{${SIGN_IN_CODE_LENGTH}}\\b`);
 
-export interface ReceivedEmail {
+interface ReceivedEmail {
   to: string;
   code: string | undefined;
   subject: string | undefined;
