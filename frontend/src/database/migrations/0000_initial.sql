@@ -138,6 +138,7 @@ CREATE TABLE `materials` (
 	`local_uri` text,
 	`remote_key` text,
 	`mime_type` text,
+	`file_extension` text,
 	`size_bytes` integer DEFAULT 0 NOT NULL,
 	`duration_ms` integer,
 	`segment_count` integer DEFAULT 0 NOT NULL,
@@ -150,6 +151,7 @@ CREATE TABLE `materials` (
 );
 --> statement-breakpoint
 CREATE INDEX `materials_by_direction` ON `materials` (`direction_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `materials_by_last_opened` ON `materials` (`direction_id`,`last_opened_at`);--> statement-breakpoint
 CREATE TABLE `pending_media_deletions` (
 	`remote_key` text PRIMARY KEY NOT NULL,
 	`size_bytes` integer NOT NULL
