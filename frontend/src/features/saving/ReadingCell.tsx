@@ -1,5 +1,4 @@
 import type { Language } from '@phrasefinch/contract/languages';
-import type { Ref } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -18,11 +17,10 @@ interface ReadingCellProps {
   cell: Cell;
   marks: Marks;
   language: Language;
-  ref: Ref<View>;
 }
 
 /** One token of running text. It is a view of its own, because nested text cannot be measured. */
-export function ReadingCell({ sentence, cell, marks, language, ref }: ReadingCellProps) {
+export function ReadingCell({ sentence, cell, marks, language }: ReadingCellProps) {
   const styles = useStyles();
 
   function getMarkStyle({ start, end, mark }: CellPart) {
@@ -36,7 +34,7 @@ export function ReadingCell({ sentence, cell, marks, language, ref }: ReadingCel
   }
 
   return (
-    <View ref={ref} collapsable={false} style={styles.cell}>
+    <View style={styles.cell}>
       {splitCellByMarks(cell, marks).map((part) => (
         <AppText
           key={part.start - cell.start}

@@ -47,7 +47,7 @@ export function SelectableSentence({
   const confirmedRanges = useConfirmedSpanStore(({ span }) =>
     span?.sentence === sentence ? span.ranges : null,
   );
-  const { gesture, containerRef, setCellView, draggedRange } = useSpanGesture(tokens, onSelectSpan);
+  const { gesture, containerRef, draggedRange } = useSpanGesture(tokens, onSelectSpan);
   const selectedRanges = draggedRange ? [draggedRange] : (confirmedRanges ?? []);
   const marks = { savedRanges, selectedRanges };
 
@@ -67,7 +67,6 @@ export function SelectableSentence({
       return (
         <ReadingCell
           key={index}
-          ref={(view) => setCellView(index, view)}
           sentence={sentence}
           cell={cell}
           marks={marks}
@@ -78,7 +77,6 @@ export function SelectableSentence({
     return (
       <TokenChip
         key={index}
-        ref={(view) => setCellView(index, view)}
         text={sentence.slice(cell.start, cell.end)}
         mark={getMark(cell.token, marks)}
         language={language}

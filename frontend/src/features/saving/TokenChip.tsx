@@ -1,5 +1,5 @@
 import type { Language } from '@phrasefinch/contract/languages';
-import type { ComponentProps, Ref } from 'react';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,27 +14,24 @@ interface TokenChipProps extends Omit<ComponentProps<typeof Touchable>, 'style' 
   text: string;
   mark: Mark;
   language: Language;
-  ref?: Ref<View>;
 }
 
-export function TokenChip({ text, mark, language, ref, ...touchableProps }: TokenChipProps) {
+export function TokenChip({ text, mark, language, ...touchableProps }: TokenChipProps) {
   const styles = useStyles();
   const backgroundColor = useColors()[useContrastingSurface()];
   return (
-    <View ref={ref} collapsable={false} style={styles.cell}>
-      <Touchable accessibilityLanguage={language} {...touchableProps} style={styles.target}>
-        <View style={[styles.chip, mark === 'none' ? { backgroundColor } : styles[mark]]}>
-          <AppText
-            variant="bodyLarge"
-            language={language}
-            color={mark === 'selected' ? 'onPrimary' : 'textPrimary'}
-            isCentered
-          >
-            {text.trim()}
-          </AppText>
-        </View>
-      </Touchable>
-    </View>
+    <Touchable accessibilityLanguage={language} {...touchableProps} style={styles.target}>
+      <View style={[styles.chip, mark === 'none' ? { backgroundColor } : styles[mark]]}>
+        <AppText
+          variant="bodyLarge"
+          language={language}
+          color={mark === 'selected' ? 'onPrimary' : 'textPrimary'}
+          isCentered
+        >
+          {text.trim()}
+        </AppText>
+      </View>
+    </Touchable>
   );
 }
 
@@ -42,8 +39,12 @@ const CHIP_MARGIN = 3;
 const UNDERLINE_WIDTH = 2;
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { maxWidth: '100%' },
-  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, padding: CHIP_MARGIN },
+  target: {
+    maxWidth: '100%',
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: CHIP_MARGIN,
+  },
   chip: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -10,78 +10,67 @@ import { findNearestFrameIndex, type Frame, joinRanges, type Point } from './sel
 
 export const LONG_PRESS_DURATION_MS = 350;
 
-const UNREACHABLE_FRAME: Frame = { x: Infinity, y: Infinity, width: 0, height: 0 };
+/** Props that keep a Pressable under the gesture from also reporting the long press as a tap. */
+export const LONG_PRESS_GUARD_PROPS = {
+  delayLongPress: LONG_PRESS_DURATION_MS - 50,
+  onLongPress: () => undefined,
+};
 
-interface Selection {
+interface Drag {
   /** Identifies the sentence, which changes under a drag if the list recycles the row. */
   tokens: Token[];
+  frames: Frame[];
   anchor: Token;
   focus: Token;
 }
 
-interface Drag {
-  tokens: Token[];
-  frames: Promise<Frame[]>;
-  selection: Selection | null;
-}
-
-function measureFrame(view: View | null | undefined, container: View | null): Promise<Frame> {
-  return new Promise((resolve) => {
-    if (!view || !container) {
-      resolve(UNREACHABLE_FRAME);
-      return;
-    }
-    view.measureLayout(
-      container,
-      (x, y, width, height) => resolve({ x, y, width, height }),
-      () => resolve(UNREACHABLE_FRAME),
-    );
+/** Returns the frames of the container's children, in the coordinates of its gesture events. */
+function measureChildren(container: View): Frame[] {
+  const origin = container.getBoundingClientRect();
+  return Array.from(container.children, (child) => {
+    const { x, y, width, height } = child.getBoundingClientRect();
+    return { x: x - origin.x, y: y - origin.y, width, height };
   });
 }
 
 /**
- * Selects a span of `tokens` by long press and drag. The gesture fails if the finger moves before
- * the press is long enough, which leaves that touch to the scroll view. Cells are measured when a
- * drag starts, so rendering pays for no layout event and no frame is ever out of date.
+ * Selects a span by long press and drag, in a container that has one child for each of `tokens`.
+ * The gesture fails if the finger moves before the press is long enough, which leaves that touch
+ * to the scroll view. The children are measured when a drag starts, so rendering pays for no
+ * layout event and no frame is ever out of date.
  */
 export function useSpanGesture(tokens: Token[], onSelectSpan: (range: TextRange) => void) {
   const containerRef = useRef<View>(null);
-  const cellViewsRef = useRef<(View | null)[]>([]);
+  // Several gesture events can arrive between two renders, so the handlers read the ref.
   const dragRef = useRef<Drag | null>(null);
-  const [selection, setSelection] = useState<Selection | null>(null);
+  const [renderedDrag, setRenderedDrag] = useState<Drag | null>(null);
 
-  function setCellView(index: number, view: View | null): void {
-    cellViewsRef.current[index] = view;
-  }
-
-  async function extendSelection(point: Point): Promise<void> {
-    const drag = dragRef.current;
-    if (!drag) return;
-    const focus = drag.tokens[findNearestFrameIndex(await drag.frames, point)];
-    if (!focus || focus === drag.selection?.focus) return;
-    playHaptic(drag.selection ? 'selection' : 'press');
-    drag.selection = { tokens: drag.tokens, anchor: drag.selection?.anchor ?? focus, focus };
-    setSelection(drag.selection);
+  function setDrag(drag: Drag | null): void {
+    dragRef.current = drag;
+    setRenderedDrag(drag);
   }
 
   function startDrag(point: Point): void {
-    const frames = Promise.all(
-      tokens.map((_, index) => measureFrame(cellViewsRef.current[index], containerRef.current)),
-    );
-    dragRef.current = { tokens, frames, selection: null };
-    void extendSelection(point);
+    if (!containerRef.current) return;
+    const frames = measureChildren(containerRef.current);
+    const token = tokens[findNearestFrameIndex(frames, point)];
+    if (!token) return;
+    playHaptic('press');
+    setDrag({ tokens, frames, anchor: token, focus: token });
   }
 
-  async function endDrag(isReleased: boolean): Promise<void> {
+  function extendDrag(point: Point): void {
     const drag = dragRef.current;
-    if (!drag) return;
-    dragRef.current = null;
-    // Moves that are still waiting for the frames apply first.
-    await drag.frames;
-    setSelection(null);
-    if (isReleased && drag.selection && drag.tokens === tokens) {
-      onSelectSpan(joinRanges(drag.selection.anchor, drag.selection.focus));
-    }
+    const focus = drag?.tokens[findNearestFrameIndex(drag.frames, point)];
+    if (!drag || !focus || focus === drag.focus) return;
+    playHaptic('selection');
+    setDrag({ ...drag, focus });
+  }
+
+  function endDrag(_point: Point, isReleased: boolean): void {
+    const drag = dragRef.current;
+    setDrag(null);
+    if (isReleased && drag?.tokens === tokens) onSelectSpan(joinRanges(drag.anchor, drag.focus));
   }
 
   const gesture = Gesture.Pan()
@@ -89,16 +78,10 @@ export function useSpanGesture(tokens: Token[], onSelectSpan: (range: TextRange)
     .maxPointers(1)
     .runOnJS(true)
     .onStart(startDrag)
-    .onUpdate((event) => void extendSelection(event))
-    .onEnd((_event, isReleased) => void endDrag(isReleased));
+    .onUpdate(extendDrag)
+    .onEnd(endDrag);
 
   const draggedRange =
-    selection?.tokens === tokens ? joinRanges(selection.anchor, selection.focus) : null;
-  return { gesture, containerRef, setCellView, draggedRange };
+    renderedDrag?.tokens === tokens ? joinRanges(renderedDrag.anchor, renderedDrag.focus) : null;
+  return { gesture, containerRef, draggedRange };
 }
-
-/** Props that keep a Pressable under the gesture from also reporting the long press as a tap. */
-export const LONG_PRESS_GUARD_PROPS = {
-  delayLongPress: LONG_PRESS_DURATION_MS - 50,
-  onLongPress: () => undefined,
-};

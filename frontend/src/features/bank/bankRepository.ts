@@ -1,0 +1,49 @@
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+
+import { type Item, type ItemKind, items } from '@/database/schema/items';
+import type { DirectionScope } from '@/database/scope';
+import { refreshPriorities } from '@/features/review/refreshPriorities';
+import { createSearchKey } from '@/text/matchKey';
+
+export const BANK_PAGE_SIZE = 50;
+
+export type BankItem = Pick<Item, 'id' | 'surface' | 'meaning' | 'dueAt' | 'lastExamWrongAt'>;
+export type KindCounts = Record<ItemKind, number>;
+
+/** The queries of the Word Bank list. An empty `query` matches every item. */
+export function createBankRepository(scope: DirectionScope) {
+  const { database, direction } = scope;
+
+  function createFilter(kind: ItemKind, query: string): SQL | undefined {
+    const searchKey = createSearchKey(query);
+    return and(
+      eq(items.directionId, direction.id),
+      eq(items.kind, kind),
+      // Unlike LIKE, instr() has no wildcards.
+      searchKey === '' ? undefined : sql`instr(${items.searchText}, ${searchKey}) > 0`,
+    );
+  }
+
+  async function countItems(query: string): Promise<KindCounts> {
+    return {
+      phrase: await database.$count(items, createFilter('phrase', query)),
+      word: await database.$count(items, createFilter('word', query)),
+    };
+  }
+
+  /** Returns up to BANK_PAGE_SIZE items: by priority, and within one priority the earliest due first. */
+  async function listItems(kind: ItemKind, query: string, offset = 0): Promise<BankItem[]> {
+    // A refresh between two pages would reorder the list under the later one.
+    if (offset === 0) await refreshPriorities(scope);
+    const { id, surface, meaning, dueAt, lastExamWrongAt } = items;
+    return database
+      .select({ id, surface, meaning, dueAt, lastExamWrongAt })
+      .from(items)
+      .where(createFilter(kind, query))
+      .orderBy(desc(items.priority), items.dueAt, items.searchText)
+      .limit(BANK_PAGE_SIZE)
+      .offset(offset);
+  }
+
+  return { countItems, listItems };
+}
