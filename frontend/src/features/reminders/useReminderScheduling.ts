@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSessionStore } from '@/features/auth/sessionStore';
+import { useActiveDirectionStore } from '@/features/directions/activeDirection';
+import { useAppNavigation } from '@/navigation/routes';
+import { reportError } from '@/services/crashReporting';
+import { useServices } from '@/services/services';
+
+import { useUpcomingReminderTimes } from './reminderQueries';
+
+/** Mounted once by Home: keeps the phone's notifications current, and opens Review when one is tapped. */
+export function useReminderScheduling(): void {
+  const { t } = useTranslation();
+  const { reminders } = useServices();
+  const navigation = useAppNavigation();
+  const times = useUpcomingReminderTimes();
+  const title = t('reminders.notificationTitle');
+  const body = t('reminders.notificationBody');
+  const channelName = t('reminders.channelName');
+
+  // The query keeps the identity of `times` until they change, so most writes cause no native call.
+  useEffect(() => {
+    if (!times) return;
+    const upcomingReminders = times.map((time) => ({ time, title, body }));
+    const update =
+      times.length > 0
+        ? reminders.replaceReminders(upcomingReminders, channelName)
+        : reminders.cancelReminders();
+    update.catch(reportError);
+  }, [reminders, times, title, body, channelName]);
+
+  useEffect(
+    () =>
+      reminders.subscribeToTaps(() =>
+        navigation.navigate('Home', { screen: 'Review' }, { pop: true }),
+      ),
+    [reminders, navigation],
+  );
+
+  // Android also unmounts Home when the app is closed, and reminders must outlast that.
+  useEffect(
+    () => () => {
+      const isSignedOut = useSessionStore.getState().session === null;
+      const hasNoDirection = useActiveDirectionStore.getState().direction === null;
+      if (isSignedOut || hasNoDirection) reminders.cancelReminders().catch(reportError);
+    },
+    [reminders],
+  );
+}
