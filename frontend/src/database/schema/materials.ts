@@ -15,6 +15,8 @@ export const materials = sqliteTable(
     localUri: text(),
     remoteKey: text(),
     mimeType: text(),
+    /** Without the dot. iOS selects the decoder by extension, so a download must restore it. */
+    fileExtension: text(),
     sizeBytes: integer().notNull().default(0),
     durationMs: integer(),
     segmentCount: integer().notNull().default(0),
@@ -24,7 +26,10 @@ export const materials = sqliteTable(
     lastOpenedAt: integer(),
     createdAt: integer().notNull(),
   },
-  (table) => [index('materials_by_direction').on(table.directionId, table.createdAt)],
+  (table) => [
+    index('materials_by_direction').on(table.directionId, table.createdAt),
+    index('materials_by_last_opened').on(table.directionId, table.lastOpenedAt),
+  ],
 );
 
 export const segments = sqliteTable(

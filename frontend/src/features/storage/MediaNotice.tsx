@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { hasErrorCode } from '@/api/apiError';
+import { Notice } from '@/components/Notice';
+import { useDatabaseQuery } from '@/database/queries';
+import type { Material } from '@/database/schema/materials';
+import { useMediaAttachment } from '@/features/materials/useAttachments';
+import { formatBytes } from '@/i18n/format';
+import { useServices } from '@/services/services';
+import { spacing } from '@/theme/metrics';
+
+import { findMediaUri } from './findMediaUri';
+import { describeFailure, describeProgress, useMediaState } from './mediaState';
+import { cancelTransfer } from './transferStore';
+import { useMediaTransfers } from './useMediaTransfers';
+
+/** Upload progress or failure with Retry, the download offer, or the missing-file state. Null when all is well. */
+export function MediaNotice({ material }: { material: Material }) {
+  const { t } = useTranslation();
+  const { fileStore } = useServices();
+  const { startUpload, startDownload } = useMediaTransfers();
+  const { data: uri } = useDatabaseQuery(['mediaNoticeUri', material.localUri], () =>
+    findMediaUri(fileStore, material),
+  );
+  const state = useMediaState(material, material.localUri !== null && uri !== null);
+  const upload = () => startUpload(material.id);
+  const download = () => startDownload(material.id);
+
+  switch (state.status) {
+    case 'none':
+    case 'synced':
+      return null;
+    case 'running':
+      return (
+        <Notice
+          tone="primary"
+          icon={state.kind === 'upload' ? 'cloud-upload' : 'cloud-download'}
+          message={describeProgress(state)}
+          action={{ label: t('common.cancel'), onPress: () => cancelTransfer(material.id) }}
+        />
+      );
+    case 'failed':
+      if (state.kind === 'download' && hasErrorCode(state.error, 'notFound'))
+        return <MissingFileNotice material={material} message={t('storage.errors.notOnServer')} />;
+      return (
+        <Notice
+          tone="danger"
+          message={describeFailure(state)}
+          action={{
+            label: t('common.retry'),
+            onPress: state.kind === 'upload' ? upload : download,
+          }}
+        />
+      );
+    case 'localOnly':
+      return (
+        <Notice
+          tone="primary"
+          icon="phone-portrait"
+          message={t('storage.notice.localOnly')}
+          action={{ label: t('storage.notice.upload'), onPress: upload }}
+        />
+      );
+    case 'remoteOnly':
+      return (
+        <Notice
+          tone="primary"
+          icon="cloud-download"
+          message={t('storage.notice.remoteOnly', { size: formatBytes(material.sizeBytes) })}
+          action={{ label: t('storage.notice.download'), onPress: download }}
+        />
+      );
+    case 'missing':
+      return <MissingFileNotice material={material} message={t('storage.errors.missing')} />;
+  }
+}
+
+/** Offers to pick an audio or video file again. An image cannot be replaced, as its lines come from it. */
+function MissingFileNotice({ material, message }: { material: Material; message: string }) {
+  const { t } = useTranslation();
+  const { startPick, isReading, errorMessage } = useMediaAttachment(material);
+  const isReplaceable = material.type !== 'image' && !isReading;
+  return (
+    <View style={styles.notices}>
+      <Notice
+        message={isReading ? t('materials.form.reading') : message}
+        action={
+          isReplaceable ? { label: t('storage.notice.chooseFile'), onPress: startPick } : undefined
+        }
+      />
+      {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notices: { gap: spacing.sm } });
