@@ -47,7 +47,7 @@ export function SelectableSentence({
   const confirmedRanges = useConfirmedSpanStore(({ span }) =>
     span?.sentence === sentence ? span.ranges : null,
   );
-  const { gesture, containerRef, draggedRange } = useSpanGesture(tokens, onSelectSpan);
+  const { gesture, setContainer, draggedRange } = useSpanGesture(tokens, onSelectSpan);
   const selectedRanges = draggedRange ? [draggedRange] : (confirmedRanges ?? []);
   const marks = { savedRanges, selectedRanges };
 
@@ -91,7 +91,7 @@ export function SelectableSentence({
   const content = (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        ref={containerRef}
+        ref={setContainer}
         collapsable={false}
         aria-hidden={variant === 'reading'}
         style={styles.cells}
