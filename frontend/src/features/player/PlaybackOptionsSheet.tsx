@@ -1,0 +1,122 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { SectionLabel } from '@/components/SectionLabel';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Sheet } from '@/components/Sheet';
+import { useDatabaseMutation } from '@/database/queries';
+import type { Material } from '@/database/schema/materials';
+import { useRepository } from '@/features/directions/activeDirection';
+import { formatSeconds } from '@/i18n/format';
+import { spacing } from '@/theme/metrics';
+import { useColors } from '@/theme/useTheme';
+
+import { formatRate } from './formatRate';
+import { PLAYBACK_RATES, useUpdatePlayerPreferences } from './playerPreferences';
+import { createPlayerRepository } from './playerRepository';
+import type { PlayerContent } from './usePlayerContent';
+
+const OFFSET_STEP_MS = 200;
+
+export function PlaybackOptionsSheet({
+  content,
+  onClose,
+}: {
+  content: PlayerContent;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const updatePreferences = useUpdatePlayerPreferences();
+  const { material, mediaUri, isTimed, hasTranslations, preferences } = content;
+  return (
+    <Sheet title={t('player.options')} onClose={onClose}>
+      <SectionLabel label={t('player.speed')} />
+      <SegmentedControl
+        label={t('player.speed')}
+        options={PLAYBACK_RATES.map((rate) => ({ value: rate, label: formatRate(rate) }))}
+        value={preferences.rate}
+        onChange={(rate) => updatePreferences({ rate })}
+      />
+      <ListGroup isPlain>
+        {(isTimed || !mediaUri) && (
+          <OptionSwitch
+            title={t('player.pauseAfterLine')}
+            subtitle={t('player.pauseAfterLineHint')}
+            isOn={preferences.pausesAfterLine}
+            onChange={(pausesAfterLine) => updatePreferences({ pausesAfterLine })}
+          />
+        )}
+        {hasTranslations && (
+          <OptionSwitch
+            title={t('player.showTranslations')}
+            isOn={preferences.showsTranslations}
+            onChange={(showsTranslations) => updatePreferences({ showsTranslations })}
+          />
+        )}
+        {isTimed && mediaUri !== null && <SubtitleOffsetRow material={material} />}
+      </ListGroup>
+    </Sheet>
+  );
+}
+
+interface OptionSwitchProps {
+  title: string;
+  subtitle?: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+function OptionSwitch({ title, subtitle, isOn, onChange }: OptionSwitchProps) {
+  const colors = useColors();
+  const control = (
+    <Switch
+      aria-label={title}
+      value={isOn}
+      onValueChange={onChange}
+      trackColor={{ false: colors.outline, true: colors.primary }}
+      thumbColor={colors.onHero}
+    />
+  );
+  return <ListRow title={title} subtitle={subtitle} trailing={control} />;
+}
+
+function SubtitleOffsetRow({ material: { id, subtitleOffsetMs } }: { material: Material }) {
+  const { t } = useTranslation();
+  const repository = useRepository(createPlayerRepository);
+  const { mutate: shiftOffset } = useDatabaseMutation((changeMs: number) =>
+    repository.saveSubtitleOffset(id, subtitleOffsetMs + changeMs),
+  );
+  const stepper = (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="remove"
+        label={t('player.subtitlesEarlier')}
+        onPress={() => shiftOffset(-OFFSET_STEP_MS)}
+      />
+      <AppText aria-live="polite" variant="rowTitle" isCentered style={styles.offset}>
+        {`${subtitleOffsetMs > 0 ? '+' : ''}${formatSeconds(subtitleOffsetMs)}`}
+      </AppText>
+      <IconButton
+        icon="add"
+        label={t('player.subtitlesLater')}
+        onPress={() => shiftOffset(OFFSET_STEP_MS)}
+      />
+    </View>
+  );
+  return (
+    <ListRow
+      title={t('player.subtitleOffset')}
+      subtitle={t('player.subtitleOffsetHint')}
+      trailing={stepper}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  offset: { minWidth: 52, fontVariant: ['tabular-nums'] },
+});
