@@ -28,7 +28,7 @@ export function FileField({ type, label, hint, isOptional, pick, children }: Fil
   const colors = useColors();
   const styles = useStyles();
   const { icon, tone } = MATERIAL_APPEARANCES[type];
-  const isPreviewShown = Boolean(children) && !pick.isReading;
+  const isPreviewShown = Boolean(children) && !pick.isBusy;
   const action = t(`materials.form.choose.${type}`);
   return (
     <View style={styles.field}>
@@ -37,18 +37,18 @@ export function FileField({ type, label, hint, isOptional, pick, children }: Fil
         <View style={styles.preview}>{children}</View>
       ) : (
         <Touchable
-          aria-busy={pick.isReading}
+          aria-busy={pick.isBusy}
           onPress={pick.startPick}
           style={[styles.target, isOptional ? styles.rowTarget : styles.largeTarget]}
         >
-          {pick.isReading ? (
+          {pick.isBusy ? (
             <ActivityIndicator color={colors.accent} aria-hidden />
           ) : (
             <IconTile icon={icon} tone={tone} size={isOptional ? 36 : 48} />
           )}
           <View style={styles.text}>
             <AppText variant="rowTitle" color="onPrimarySoft" isCentered={!isOptional}>
-              {pick.isReading ? t('materials.form.reading') : action}
+              {pick.isBusy ? t('materials.form.reading') : action}
             </AppText>
             <AppText variant="secondary" color="textSecondary" isCentered={!isOptional}>
               {hint}

@@ -4,14 +4,13 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Pill, PillRow } from '@/components/Pill';
-import { ProgressBar } from '@/components/ProgressBar';
 import { Touchable } from '@/components/Touchable';
 import {
-  describeProgress,
   describeTransferError,
   type MediaState,
   useMediaState,
 } from '@/features/storage/mediaState';
+import { TransferProgress } from '@/features/storage/TransferProgress';
 import { useMediaTransfers } from '@/features/storage/useMediaTransfers';
 import { formatTimestamp } from '@/i18n/format';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
@@ -88,14 +87,7 @@ function UploadRow({ materialId, state }: { materialId: string; state: MediaStat
   const { startUpload } = useMediaTransfers();
 
   if (state.status === 'running') {
-    return (
-      <View style={[styles.footer, styles.progress]}>
-        <ProgressBar label={t('common.progress')} progress={state.progress} />
-        <AppText variant="caption" color="textSecondary">
-          {describeProgress(state)}
-        </AppText>
-      </View>
-    );
+    return <TransferProgress transfer={state} style={[styles.footer, styles.progress]} />;
   }
   const hasFailed = state.status === 'failed' && state.kind === 'upload';
   if (!hasFailed && state.status !== 'localOnly') return null;
@@ -130,7 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   text: { flex: 1, gap: spacing.xs },
   footer: { marginLeft: THUMBNAIL_SIZE + 2 * spacing.md, marginRight: spacing.lg },
-  progress: { gap: spacing.xs, paddingBottom: spacing.md },
+  progress: { paddingBottom: spacing.md },
   retry: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { requestConfirmation } from '@/components/Confirmation';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import type { MenuAction } from '@/components/MenuSheet';
-import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { TextEditSheet } from '@/components/TextEditSheet';
 import { useDatabaseMutation } from '@/database/queries';
@@ -14,12 +12,11 @@ import type { Material } from '@/database/schema/materials';
 import { useRepository } from '@/features/directions/activeDirection';
 import { MEDIA_TYPES } from '@/features/storage/storageRepository';
 import { useMediaRemoval } from '@/features/storage/useMediaRemoval';
-import { useColors } from '@/theme/useTheme';
 
+import { ActionRow } from './ActionRow';
 import { createMaterialRepository } from './materialRepository';
 import { MAX_TITLE_LENGTH } from './materialRules';
 import { useMediaAttachment, useSubtitleAttachment } from './useAttachments';
-import type { FilePick } from './useFilePicks';
 
 interface MaterialMenuProps {
   material: Material;
@@ -93,15 +90,17 @@ export function MaterialMenu({
           <ListRow key={action.title} {...action} onPress={() => runExtraAction(action)} />
         ))}
         {material.type === 'subtitle' && (
-          <AttachmentRow
+          <ActionRow
             title={t('materials.attach.addMedia')}
             icon="videocam"
             tone="violet"
-            pick={mediaAttachment}
+            isBusy={mediaAttachment.isBusy}
+            errorMessage={mediaAttachment.errorMessage}
+            onPress={mediaAttachment.startPick}
           />
         )}
         {acceptsSubtitles && (
-          <AttachmentRow
+          <ActionRow
             title={
               material.segmentCount === 0
                 ? t('materials.attach.addSubtitles')
@@ -109,7 +108,9 @@ export function MaterialMenu({
             }
             icon="chatbox-ellipses"
             tone="warning"
-            pick={subtitleAttachment}
+            isBusy={subtitleAttachment.isBusy}
+            errorMessage={subtitleAttachment.errorMessage}
+            onPress={subtitleAttachment.startPick}
           />
         )}
         <ListRow title={t('materials.rename')} icon="create" onPress={() => setStep('rename')} />
@@ -121,21 +122,5 @@ export function MaterialMenu({
         />
       </ListGroup>
     </Sheet>
-  );
-}
-
-function AttachmentRow({ pick, ...rowProps }: Omit<MenuAction, 'onPress'> & { pick: FilePick }) {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const spinner = <ActivityIndicator color={colors.accent} aria-label={t('common.loading')} />;
-  return (
-    <>
-      <ListRow
-        {...rowProps}
-        onPress={pick.isReading ? undefined : pick.startPick}
-        trailing={pick.isReading ? spinner : undefined}
-      />
-      {pick.errorMessage !== null && <Notice tone="danger" message={pick.errorMessage} />}
-    </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Language } from '@phrasefinch/contract/languages';
 
 import { splitSentences } from '@/text/sentences';
+import { parseSubtitles } from '@/text/subtitles/parseSubtitles';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_TEXT_LENGTH = 2_000_000;
@@ -47,4 +48,10 @@ export function suggestFileTitle(fileName: string): string {
   const stem = fileName.replace(FILE_EXTENSION_PATTERN, '');
   const title = (stem.includes(' ') ? stem : stem.replace(/[-_.]+/g, ' ')).trim() || fileName;
   return truncateTitle(title.charAt(0).toUpperCase() + title.slice(1), MAX_TITLE_LENGTH);
+}
+
+/** A transcript in subtitle format keeps its times. Any other is split into untimed sentences. */
+export function createTranscriptSegments(text: string, language: Language): NewSegment[] {
+  const { cues } = parseSubtitles(text, language);
+  return cues.length > 0 ? cues : createTextSegments(text, language);
 }

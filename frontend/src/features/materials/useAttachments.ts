@@ -5,7 +5,6 @@ import { showToast } from '@/components/Toast';
 import { useDatabaseMutation } from '@/database/queries';
 import type { Material } from '@/database/schema/materials';
 import { useDirectionScope, useRepository } from '@/features/directions/activeDirection';
-import { cancelTransfer } from '@/features/storage/transferStore';
 import { useMediaTransfers } from '@/features/storage/useMediaTransfers';
 import { reportError } from '@/services/crashReporting';
 import { useServices } from '@/services/services';
@@ -46,7 +45,7 @@ export function useSubtitleAttachment(material: Material, onAttached?: () => voi
   }
 
   const pick = useSubtitlePick((subtitles) => void confirmAndAttach(subtitles));
-  return { ...pick, isReading: pick.isReading || replacement.isPending };
+  return { ...pick, isBusy: pick.isBusy || replacement.isPending };
 }
 
 /** Picks an audio or video file for a material that has none on this phone, and uploads it. */
@@ -60,8 +59,6 @@ export function useMediaAttachment(material: Material, onAttached?: () => void):
       attachMedia(scope, fileStore, { materialId: material.id, type: source.type, source }),
     {
       onSuccess: (_, source) => {
-        // A download of the previous file may have been started meanwhile.
-        cancelTransfer(material.id);
         startUpload(material.id);
         fileStore.deleteCachedCopy(source.uri).catch(reportError);
         showToast(t('materials.attach.mediaAdded', { name: source.name }));
@@ -71,5 +68,5 @@ export function useMediaAttachment(material: Material, onAttached?: () => void):
     },
   );
   const pick = useMediaPick('media', attachment.mutate);
-  return { ...pick, isReading: pick.isReading || attachment.isPending };
+  return { ...pick, isBusy: pick.isBusy || attachment.isPending };
 }

@@ -18,7 +18,7 @@ import {
 export interface FilePick {
   /** Opens the picker. A cancelled or refused pick changes nothing. */
   startPick: () => void;
-  isReading: boolean;
+  isBusy: boolean;
   errorMessage: string | null;
 }
 
@@ -29,14 +29,14 @@ function useFilePick<Value>(
 ): FilePick {
   const { filePicker, fileStore } = useServices();
   const isPickingRef = useRef(false);
-  const [isReading, setIsReading] = useState(false);
+  const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function pickAndRead() {
     const file = await filePicker.pickFile(kind);
     if (!file) return;
     setErrorMessage(null);
-    setIsReading(true);
+    setIsBusy(true);
     const result = await readFile(file);
     if ('value' in result) return onPicked(result.value);
     setErrorMessage(describeRefusal(result.refusal));
@@ -53,11 +53,11 @@ function useFilePick<Value>(
       })
       .finally(() => {
         isPickingRef.current = false;
-        setIsReading(false);
+        setIsBusy(false);
       });
   }
 
-  return { startPick, isReading, errorMessage };
+  return { startPick, isBusy, errorMessage };
 }
 
 export function useSubtitlePick(onPicked: (subtitles: PickedSubtitles) => void): FilePick {

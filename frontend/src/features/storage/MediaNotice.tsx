@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { hasErrorCode } from '@/api/apiError';
 import { Notice } from '@/components/Notice';
+import { TextButton } from '@/components/TextButton';
 import { useDatabaseQuery } from '@/database/queries';
 import type { Material } from '@/database/schema/materials';
 import { useMediaAttachment } from '@/features/materials/useAttachments';
@@ -11,7 +12,8 @@ import { useServices } from '@/services/services';
 import { spacing } from '@/theme/metrics';
 
 import { findMediaUri } from './findMediaUri';
-import { describeFailure, describeProgress, useMediaState } from './mediaState';
+import { describeFailure, useMediaState } from './mediaState';
+import { TransferProgress } from './TransferProgress';
 import { cancelTransfer } from './transferStore';
 import { useMediaTransfers } from './useMediaTransfers';
 
@@ -33,12 +35,10 @@ export function MediaNotice({ material }: { material: Material }) {
       return null;
     case 'running':
       return (
-        <Notice
-          tone="primary"
-          icon={state.kind === 'upload' ? 'cloud-upload' : 'cloud-download'}
-          message={describeProgress(state)}
-          action={{ label: t('common.cancel'), onPress: () => cancelTransfer(material.id) }}
-        />
+        <View style={styles.transfer}>
+          <TransferProgress transfer={state} style={styles.progress} />
+          <TextButton label={t('common.cancel')} onPress={() => cancelTransfer(material.id)} />
+        </View>
       );
     case 'failed':
       if (state.kind === 'download' && hasErrorCode(state.error, 'notFound'))
@@ -79,12 +79,12 @@ export function MediaNotice({ material }: { material: Material }) {
 /** Offers to pick an audio or video file again. An image cannot be replaced, as its lines come from it. */
 function MissingFileNotice({ material, message }: { material: Material; message: string }) {
   const { t } = useTranslation();
-  const { startPick, isReading, errorMessage } = useMediaAttachment(material);
-  const isReplaceable = material.type !== 'image' && !isReading;
+  const { startPick, isBusy, errorMessage } = useMediaAttachment(material);
+  const isReplaceable = material.type !== 'image' && !isBusy;
   return (
     <View style={styles.notices}>
       <Notice
-        message={isReading ? t('materials.form.reading') : message}
+        message={isBusy ? t('materials.form.reading') : message}
         action={
           isReplaceable ? { label: t('storage.notice.chooseFile'), onPress: startPick } : undefined
         }
@@ -94,4 +94,8 @@ function MissingFileNotice({ material, message }: { material: Material; message:
   );
 }
 
-const styles = StyleSheet.create({ notices: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  notices: { gap: spacing.sm },
+  transfer: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  progress: { flex: 1 },
+});

@@ -9,8 +9,9 @@ import { MATERIAL_APPEARANCES } from '@/features/materials/materialAppearance';
 import { formatBytes } from '@/i18n/format';
 import { spacing } from '@/theme/metrics';
 
-import { describeFailure, describeProgress, useMediaState } from './mediaState';
+import { describeFailure, useMediaState } from './mediaState';
 import type { MediaUsage } from './storageUsage';
+import { TransferProgress } from './TransferProgress';
 import { cancelTransfer } from './transferStore';
 import { useMediaTransfers } from './useMediaTransfers';
 
@@ -39,15 +40,19 @@ export function MediaUsageRow({ usage, totalBytes, onDelete }: MediaUsageRowProp
         <AppText variant="rowTitle" numberOfLines={2}>
           {material.title}
         </AppText>
-        <ProgressBar
-          label={isTransferring ? t('common.progress') : t('storage.shareOfStorage')}
-          progress={isTransferring ? state.progress : (localSizeBytes ?? 0) / (totalBytes || 1)}
-        />
-        <AppText variant="secondary" color="textSecondary">
-          {isTransferring
-            ? describeProgress(state)
-            : t(`storage.locations.${getLocation(usage)}`, { size })}
-        </AppText>
+        {isTransferring ? (
+          <TransferProgress transfer={state} />
+        ) : (
+          <>
+            <ProgressBar
+              label={t('storage.shareOfStorage')}
+              progress={(localSizeBytes ?? 0) / (totalBytes || 1)}
+            />
+            <AppText variant="secondary" color="textSecondary">
+              {t(`storage.locations.${getLocation(usage)}`, { size })}
+            </AppText>
+          </>
+        )}
         {state.status === 'failed' && (
           <AppText role="alert" variant="secondary" weight="medium" color="danger">
             {describeFailure(state)}

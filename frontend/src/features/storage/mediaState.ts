@@ -33,10 +33,6 @@ export function describeTransferError(error: unknown): string {
   return describeError(error);
 }
 
-export function describeProgress({ kind, progress }: Transfer & { status: 'running' }): string {
-  return i18next.t(`storage.progress.${kind}`, { percent: Math.floor(progress * 100) });
-}
-
 export function describeFailure({ kind, error }: Transfer & { status: 'failed' }): string {
   return i18next.t(`storage.failed.${kind}`, { reason: describeTransferError(error) });
 }
