@@ -9,7 +9,8 @@ import { importMissingDictionaries } from './importMissingDictionaries';
 process.on('disconnect', () => process.exit(1));
 process.channel?.unref();
 
-const { DATABASE_URL: databaseUrl = '', DICTIONARY_DIRECTORY: dictionaryDirectory } = process.env;
+const databaseUrl = process.env.DATABASE_URL ?? '';
+const dictionaryDirectory = process.env.DICTIONARY_DIRECTORY;
 try {
   await runWithDatabase(databaseUrl, (database) =>
     importMissingDictionaries(database, { dictionaryDirectory }),

@@ -75,5 +75,5 @@ export async function findMatches(database: PooledDatabase, query: MatchQuery): 
 }
 
 export function listDictionaries(database: Database) {
-  return database.select().from(dictionaries);
+  return database.select().from(dictionaries).orderBy(dictionaries.id);
 }

@@ -1,11 +1,11 @@
 import { dictionaryQuerySchema, dictionaryResponseSchema } from '@phrasefinch/contract/dictionary';
 
-import { isDictionaryInstalled, lookUpWord } from './lookup/lookUpWord';
 import type { CoreDependencies } from '../coreDependencies';
-import { HttpError } from '../http/errors';
+import { createDictionaryService } from './service';
 import type { HttpServer } from '../http/server';
 
-export function registerDictionaryRoutes(server: HttpServer, { database }: CoreDependencies): void {
+export function registerDictionaryRoutes(server: HttpServer, dependencies: CoreDependencies): void {
+  const service = createDictionaryService(dependencies);
   server.get(
     '/dict',
     {
@@ -15,16 +15,6 @@ export function registerDictionaryRoutes(server: HttpServer, { database }: CoreD
         response: { 200: dictionaryResponseSchema },
       },
     },
-    async ({ query }) => {
-      const response = await lookUpWord(database, query);
-      if (response) return response;
-      if (await isDictionaryInstalled(database, query)) {
-        throw new HttpError('notFound', `No ${query.lang} entry matches headword`);
-      }
-      throw new HttpError(
-        'dictionaryNotInstalled',
-        `No dictionary is installed for lang ${query.lang} and baseLang ${query.baseLang}`,
-      );
-    },
+    ({ query }) => service.getEntry(query),
   );
 }

@@ -1,70 +1,84 @@
-import type { DictionaryQuery, DictionaryResponse } from '@phrasefinch/contract/dictionary';
+import type {
+  DictionaryEntry,
+  DictionaryQuery,
+  DictionaryResponse,
+} from '@phrasefinch/contract/dictionary';
+import type { LRUCache } from 'lru-cache';
 
-import type { Analysis } from './analysis';
+import type { Analysis, Candidate } from './analysis';
 import { analyzeText, listFallbackCandidates } from './analyzeText';
 import { findPhrases } from './findPhrases';
 import { createEntry, listGlossLanguages, rankMatches } from './rankMatches';
 import type { PooledDatabase } from '../../database/connection';
-import { findMatches, listDictionaries } from '../repository';
+import { findMatches, type Match } from '../repository';
 
 const MAX_ENTRY_COUNT = 4;
 
+/** A word's entries, best first. The phrase depends on the sentence, so it is not cached. */
+export type EntryCache = LRUCache<string, DictionaryEntry[]>;
+
 async function searchAnalysis(
   database: PooledDatabase,
-  query: DictionaryQuery,
-  analysis: Analysis,
-) {
-  const { candidates, phraseCandidates = [], phraseStart } = analysis;
+  { lang, baseLang }: DictionaryQuery,
+  { candidates, phraseCandidates = [], phraseStart }: Analysis,
+): Promise<Match[]> {
+  const keys = [...candidates, ...phraseCandidates].map(({ key }) => key);
   const followingWordKeys = phraseStart?.words.flatMap((word) => word.keys) ?? [];
-  const matches = await findMatches(database, {
-    lang: query.lang,
-    glossLangs: listGlossLanguages(query.baseLang),
-    keys: [...candidates, ...phraseCandidates].map(({ key }) => key),
-    firstWordKeys: phraseStart && followingWordKeys.length > 0 ? phraseStart.firstWordKeys : [],
-    followingWordKeys,
-  });
-  const { headwordMatches, longestPhrase } = findPhrases(matches, analysis, query.headword);
-  const wordMatches = matches.filter((match) => candidates.some(({ key }) => key === match.key));
-  return {
-    wordMatches: rankMatches([...wordMatches, ...headwordMatches], candidates, query),
-    longestPhrase,
-  };
+  const firstWordKeys =
+    phraseStart && followingWordKeys.length > 0 ? phraseStart.firstWordKeys : [];
+  if (keys.length === 0 && firstWordKeys.length === 0) return [];
+  const glossLangs = listGlossLanguages(baseLang);
+  return findMatches(database, { lang, glossLangs, keys, firstWordKeys, followingWordKeys });
+}
+
+function createEntries(
+  matches: Match[],
+  candidates: Candidate[],
+  query: DictionaryQuery,
+): DictionaryEntry[] {
+  return rankMatches(matches, candidates, query)
+    .slice(0, MAX_ENTRY_COUNT)
+    .map((match) => createEntry(match, query.baseLang));
+}
+
+async function findFallbackEntries(
+  database: PooledDatabase,
+  query: DictionaryQuery,
+): Promise<DictionaryEntry[]> {
+  const candidates = listFallbackCandidates(query.lang, query.headword);
+  return createEntries(await searchAnalysis(database, query, { candidates }), candidates, query);
 }
 
 /** Returns the entries of query.headword and the phrase that it starts, or undefined for neither. */
 export async function lookUpWord(
   database: PooledDatabase,
   query: DictionaryQuery,
+  cache?: EntryCache,
 ): Promise<DictionaryResponse | undefined> {
-  const analysis = await analyzeText(query.lang, query.headword, query.followingText);
-  const result = await searchAnalysis(database, query, analysis);
-  const { longestPhrase } = result;
-  let { wordMatches } = result;
-  if (wordMatches.length === 0) {
-    const candidates = listFallbackCandidates(query.lang, query.headword);
-    ({ wordMatches } = await searchAnalysis(database, query, { candidates }));
+  const { lang, baseLang, headword } = query;
+  const analysis = await analyzeText(lang, headword, query.followingText);
+  const { candidates } = analysis;
+  const cacheKey = JSON.stringify([lang, baseLang, headword, candidates]);
+  let entries = cache?.get(cacheKey);
+
+  const matches = await searchAnalysis(
+    database,
+    query,
+    entries ? { ...analysis, candidates: [] } : analysis,
+  );
+  const { headwordMatches, longestPhrase } = findPhrases(matches, analysis, headword);
+  if (!entries) {
+    const wordMatches = matches.filter((match) => candidates.some(({ key }) => key === match.key));
+    entries = createEntries([...wordMatches, ...headwordMatches], candidates, query);
+    if (entries.length === 0) entries = await findFallbackEntries(database, query);
+    cache?.set(cacheKey, entries);
   }
 
-  const [phraseMatch] = rankMatches(longestPhrase?.matches ?? [], [], query);
+  const [phraseEntry] = createEntries(longestPhrase?.matches ?? [], [], query);
   const phrase =
-    longestPhrase && phraseMatch
-      ? {
-          entry: createEntry(phraseMatch, query.baseLang),
-          followingRanges: longestPhrase.followingRanges,
-        }
+    longestPhrase && phraseEntry
+      ? { entry: phraseEntry, followingRanges: longestPhrase.followingRanges }
       : null;
-  const [bestEntry = phrase?.entry, ...otherEntries] = wordMatches
-    .slice(0, MAX_ENTRY_COUNT)
-    .map((match) => createEntry(match, query.baseLang));
+  const [bestEntry = phraseEntry, ...otherEntries] = entries;
   return bestEntry && { ...bestEntry, otherEntries, phrase };
-}
-
-export async function isDictionaryInstalled(
-  database: PooledDatabase,
-  { lang, baseLang }: Pick<DictionaryQuery, 'lang' | 'baseLang'>,
-): Promise<boolean> {
-  const glossLangs = listGlossLanguages(baseLang);
-  return (await listDictionaries(database)).some(
-    (dictionary) => dictionary.lang === lang && glossLangs.includes(dictionary.glossLang),
-  );
 }

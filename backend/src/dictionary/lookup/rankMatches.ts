@@ -7,7 +7,7 @@ import type { Match } from '../repository';
 import { INFLECTION_PENALTY, MISMATCH_PENALTY, RARE_WORD_SCORE, SPELLING_PENALTY } from '../scores';
 
 /** Below this, a match is shown only when there is no better one. */
-const MIN_ALTERNATIVE_SCORE = RARE_WORD_SCORE - INFLECTION_PENALTY - SPELLING_PENALTY;
+const MIN_ALTERNATIVE_SCORE = RARE_WORD_SCORE - INFLECTION_PENALTY;
 
 interface RankingContext {
   lang: Language;

@@ -7,6 +7,7 @@ it.each([
   ['nu:3 hai2', 'nǚ hái'],
   ['Zhong1 guo2', 'Zhōng guó'],
   ['liu2 shui3', 'liú shuǐ'],
+  ['zhe4 r5', 'zhèr'],
   ['kou3 xiao4 de5', 'kǒu xiào de'],
 ])('formats %s as %s', (numberedPinyin, expectedPinyin) => {
   expect(formatPinyin(numberedPinyin)).toBe(expectedPinyin);

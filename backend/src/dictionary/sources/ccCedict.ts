@@ -34,6 +34,7 @@ const TONE_MARKS = ['\u0304', '\u0301', '\u030c', '\u0300', ''];
 export function formatPinyin(numberedPinyin: string): string {
   return numberedPinyin
     .replaceAll('u:', 'ü')
+    .replaceAll(' r5', 'r')
     .replace(/([a-zü]+)([1-5])/gi, (_, syllable: string, tone: string) =>
       syllable.replace(/[ae]|o(?=u)|[iouü](?![aeiouü])/i, `$&${TONE_MARKS[Number(tone) - 1]}`),
     )

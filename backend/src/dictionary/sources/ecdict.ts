@@ -140,6 +140,8 @@ function createEntries(
   const generalLines = allLines.filter((line) => !line.isTechnical);
   const lines = generalLines.length > 0 || isInflection ? generalLines : allLines;
   for (const line of confirmedTerms ? lines : []) {
+    // A confirmed first term shows that the line is already in a good order.
+    if (isConfirmed(line.terms[0] ?? '', confirmedTerms)) continue;
     line.terms = moveToFront(line.terms, (term) => isConfirmed(term, confirmedTerms));
   }
   const chineseSenses = createChineseSenses(orderLines(lines, wordNetSenses), englishSenses);

@@ -101,9 +101,9 @@ function createEntries(element: XmlElement): SourceEntry[] {
 
   const spellings = [...kanjiElements, ...kanaElements];
   const bestScore = Math.max(...spellings.map(calculateSpellingScore));
-  const isGrammarWord = /^(?:prt|cop|aux-v|vs-i)$/.test(
-    listTexts(senseElements[0], 'pos')[0] ?? '',
-  );
+  const [code = ''] = listTexts(senseElements[0], 'pos');
+  const isGrammarWord =
+    /^(?:cop|aux-v|vs-i)$/.test(code) || (code === 'prt' && reading.length === 1);
   const frequencyScore =
     isGrammarWord && bestScore >= COMMON_WORD_SCORE ? FUNCTION_WORD_SCORE : bestScore;
   const sensesByLanguage = groupSenses(senseElements);

@@ -82,11 +82,13 @@ function translateSense(
   const equivalent = findEquivalent(sense, languageName);
   const lemma = getFeature(equivalent, 'lemma');
   const definition = getFeature(equivalent, 'definition') || undefined;
-  // Where Chinese has no equivalent, a one-word English lemma is only a romanization: "su" for 수.
+  // Where the others have no equivalent, a one-word English lemma is only a romanization: "su" for 수.
   const isRomanization =
     languageName === '영어' &&
     /^[a-z-]+$/.test(lemma) &&
-    NO_EQUIVALENT_PATTERN.test(getFeature(findEquivalent(sense, '중국어'), 'lemma'));
+    ['일본어', '프랑스어'].every((name) =>
+      NO_EQUIVALENT_PATTERN.test(getFeature(findEquivalent(sense, name), 'lemma')),
+    );
   if (lemma === '' || isRomanization || NO_EQUIVALENT_PATTERN.test(lemma)) {
     return definition ? { gloss: definition } : undefined;
   }

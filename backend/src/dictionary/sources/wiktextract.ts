@@ -6,12 +6,12 @@ import { z } from 'zod';
 
 import { createSense, moveToFront } from './glosses';
 import { findReading, listTableForms } from './wiktextractForms';
-import { calculateFormPenalty, estimateScore, isUncommon } from './wiktextractScores';
 import {
   type WiktextractSense,
   type WiktextractRecord,
   wiktextractRecordSchema,
 } from './wiktextractRecord';
+import { calculateFormPenalty, estimateScore, isUncommon } from './wiktextractScores';
 import { convertScript } from '../chineseScripts';
 import { readLines } from '../importing/readInput';
 import type { SourceEntry, SourceForm } from '../importing/sourceEntry';
@@ -118,7 +118,7 @@ function createEntry(record: WiktextractRecord, lang: Language, glossLang: Langu
   const partOfSpeech = isVerb ? 'verb' : findPartOfSpeech(pos, '');
   const kanaForms = lang === 'ja' && reading ? [reading] : [];
   for (const form of [word, ...kanaForms, ...listTableForms(lang, record)]) {
-    forms.push({ form, partOfSpeech, penalty: calculateFormPenalty(lang, word, form) });
+    forms.push({ form, partOfSpeech, penalty: calculateFormPenalty(lang, record, form) });
   }
   const headword = simplifyText(word, lang);
   return { lang, glossLang, headword, reading, score: estimateScore(record), senses, forms };

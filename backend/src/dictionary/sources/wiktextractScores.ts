@@ -47,10 +47,15 @@ function getInitial(word: string): string {
 }
 
 /** A table's cell with another initial is more often a pronoun or an auxiliary than a form. */
-export function calculateFormPenalty(lang: Language, headword: string, form: string): number {
+export function calculateFormPenalty(
+  lang: Language,
+  { word: headword, pos }: WiktextractRecord,
+  form: string,
+): number {
   const isPlausible =
     !isSpacedLanguage(lang) ||
     CORE_VERBS.has(headword) ||
+    CLOSED_CLASS_PATTERN.test(pos) ||
     getInitial(form) === getInitial(headword) ||
     (lang === 'de' && form.startsWith('ge')) ||
     `${headword}${form}`.includes(' ');
