@@ -4,24 +4,24 @@ import { BlockButton } from '@/components/BlockButton';
 import { StateView } from '@/components/StateView';
 import type { ItemKind } from '@/database/schema/items';
 
-import type { KindCounts } from './bankRepository';
+import { useMatchCount } from './useBankList';
 
 interface NoSearchResultsProps {
   kind: ItemKind;
-  matchCounts: KindCounts;
+  query: string;
   onChangeKind: (kind: ItemKind) => void;
   onClearSearch: () => void;
 }
 
 export function NoSearchResults({
   kind,
-  matchCounts,
+  query,
   onChangeKind,
   onClearSearch,
 }: NoSearchResultsProps) {
   const { t } = useTranslation();
   const otherKind = kind === 'phrase' ? 'word' : 'phrase';
-  const count = matchCounts[otherKind];
+  const count = useMatchCount(otherKind, query).data ?? 0;
   return (
     <StateView
       icon="search"

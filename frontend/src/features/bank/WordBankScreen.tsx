@@ -16,13 +16,13 @@ import { BankList } from './BankList';
 import type { KindCounts } from './bankRepository';
 import { EmptyBank } from './EmptyBank';
 import { NoSearchResults } from './NoSearchResults';
-import { useBankCounts } from './useBankList';
+import { useBankTotals } from './useBankList';
 
 const MAX_QUERY_LENGTH = 200;
 
 export function WordBankScreen() {
   const { t } = useTranslation();
-  const totals = useBankCounts('');
+  const totals = useBankTotals();
   return (
     <Screen header={<HomeHeader title={t('tabs.wordBank')} />}>
       <QueryView query={totals}>
@@ -39,20 +39,17 @@ function Bank({ totals }: { totals: KindCounts }) {
   const [kind, setKind] = useState<ItemKind>(totals.phrase > 0 ? 'phrase' : 'word');
   const [searchInput, setSearchInput] = useState('');
   const query = searchInput.trim();
-  const counts = useBankCounts(query).data ?? totals;
 
   const emptyState =
-    query === '' && totals[kind] === 0 ? (
-      <EmptyBank kind={kind} />
+    query === '' ? (
+      totals[kind] === 0 && <EmptyBank kind={kind} />
     ) : (
-      counts[kind] === 0 && (
-        <NoSearchResults
-          kind={kind}
-          matchCounts={counts}
-          onChangeKind={setKind}
-          onClearSearch={() => setSearchInput('')}
-        />
-      )
+      <NoSearchResults
+        kind={kind}
+        query={query}
+        onChangeKind={setKind}
+        onClearSearch={() => setSearchInput('')}
+      />
     );
 
   return (
@@ -63,9 +60,9 @@ function Bank({ totals }: { totals: KindCounts }) {
           options={[
             {
               value: 'phrase',
-              label: t('bank.phrasesTab', { total: formatNumber(counts.phrase) }),
+              label: t('bank.phrasesTab', { total: formatNumber(totals.phrase) }),
             },
-            { value: 'word', label: t('bank.wordsTab', { total: formatNumber(counts.word) }) },
+            { value: 'word', label: t('bank.wordsTab', { total: formatNumber(totals.word) }) },
           ]}
           value={kind}
           onChange={setKind}

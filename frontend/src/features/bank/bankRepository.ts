@@ -24,11 +24,12 @@ export function createBankRepository(scope: DirectionScope) {
     );
   }
 
-  async function countItems(query: string): Promise<KindCounts> {
-    return {
-      phrase: await database.$count(items, createFilter('phrase', query)),
-      word: await database.$count(items, createFilter('word', query)),
-    };
+  async function countMatches(kind: ItemKind, query: string): Promise<number> {
+    return database.$count(items, createFilter(kind, query));
+  }
+
+  async function countItems(): Promise<KindCounts> {
+    return { phrase: await countMatches('phrase', ''), word: await countMatches('word', '') };
   }
 
   /** Returns up to BANK_PAGE_SIZE items: by priority, and within one priority the earliest due first. */
@@ -45,5 +46,5 @@ export function createBankRepository(scope: DirectionScope) {
       .offset(offset);
   }
 
-  return { countItems, listItems };
+  return { countItems, countMatches, listItems };
 }

@@ -8,15 +8,13 @@ import { saveMarkedSpan } from './testing/spans';
 async function saveFromMaterial() {
   const scope = await createTestScope();
   const { database, direction } = scope;
-  await database
-    .insert(materials)
-    .values({
-      id: 'material',
-      directionId: direction.id,
-      type: 'text',
-      title: 'Island',
-      createdAt: 0,
-    });
+  await database.insert(materials).values({
+    id: 'material',
+    directionId: direction.id,
+    type: 'text',
+    title: 'Island',
+    createdAt: 0,
+  });
   await database
     .insert(segments)
     .values({ id: 'segment', materialId: 'material', index: 0, text: 'The ferry left.' });

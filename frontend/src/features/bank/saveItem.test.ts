@@ -84,15 +84,13 @@ describe('saveItem', () => {
   it('links the context to the material of its line', async () => {
     const scope = await createTestScope();
     const { database, direction } = scope;
-    await database
-      .insert(materials)
-      .values({
-        id: 'material',
-        directionId: direction.id,
-        type: 'text',
-        title: 'Ferry',
-        createdAt: 0,
-      });
+    await database.insert(materials).values({
+      id: 'material',
+      directionId: direction.id,
+      type: 'text',
+      title: 'Ferry',
+      createdAt: 0,
+    });
     await database
       .insert(segments)
       .values({ id: 'segment', materialId: 'material', index: 0, text: 'The ferry left.' });

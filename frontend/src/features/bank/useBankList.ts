@@ -24,7 +24,16 @@ export function useBankList(kind: ItemKind, query: string) {
   });
 }
 
-export function useBankCounts(query: string) {
+export function useBankTotals() {
   const { countItems } = useRepository(createBankRepository);
-  return useDatabaseQuery(['bankCounts', query], () => countItems(query), SEARCH_OPTIONS);
+  return useDatabaseQuery(['bankTotals'], countItems);
+}
+
+export function useMatchCount(kind: ItemKind, query: string) {
+  const { countMatches } = useRepository(createBankRepository);
+  return useDatabaseQuery(
+    ['bankMatchCount', kind, query],
+    () => countMatches(kind, query),
+    SEARCH_OPTIONS,
+  );
 }
