@@ -94,6 +94,8 @@ export async function streamAiReply(
     );
   } catch (error) {
     const hasTimedOut = controller.signal.aborted && !signal.aborted;
+    // After a malformed event the connection is still open.
+    abortRequest();
     throw hasTimedOut
       ? createStreamError(`No token arrived within ${idleTimeoutMs} ms`, error)
       : error;

@@ -91,14 +91,12 @@ export function createThreadRepository({ database, direction, getNow }: Directio
         await saveThread(transaction, { mode }, []);
         return;
       }
-      await transaction
-        .insert(aiThreads)
-        .values({
-          id: createId(),
-          directionId: direction.id,
-          mode,
-          createdAt: getTimeAfter(thread),
-        });
+      await transaction.insert(aiThreads).values({
+        id: createId(),
+        directionId: direction.id,
+        mode,
+        createdAt: getTimeAfter(thread),
+      });
     });
   }
 
