@@ -75,16 +75,26 @@ CREATE TABLE `questions` (
 	`index` integer NOT NULL,
 	`type` text NOT NULL,
 	`prompt` text NOT NULL,
+	`hint` text,
 	`options` text NOT NULL,
 	`answer_index` integer NOT NULL,
 	`chosen_index` integer,
 	`answered_at` integer,
+	`surface` text NOT NULL,
+	`meaning` text,
+	`explanation` text,
+	`sentence` text NOT NULL,
+	`ranges` text NOT NULL,
+	`segment_id` text,
+	`is_unsaved_token` integer NOT NULL,
 	FOREIGN KEY (`exam_id`) REFERENCES `exams`(`id`) ON UPDATE no action ON DELETE cascade,
-	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE set null
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`segment_id`) REFERENCES `segments`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE INDEX `questions_by_exam` ON `questions` (`exam_id`,`index`);--> statement-breakpoint
-CREATE INDEX `questions_by_item` ON `questions` (`item_id`);--> statement-breakpoint
+CREATE INDEX `questions_by_item` ON `questions` (`item_id`,`answered_at`);--> statement-breakpoint
+CREATE INDEX `questions_by_segment` ON `questions` (`segment_id`);--> statement-breakpoint
 CREATE TABLE `contexts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`item_id` text NOT NULL,
