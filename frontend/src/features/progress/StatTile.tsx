@@ -11,7 +11,7 @@ export function StatTile({ tone, value, label }: { tone: Tone; value: string; la
   const { fill, content } = TONES[tone];
   return (
     <View accessible style={[styles.tile, { backgroundColor: colors[fill] }]}>
-      <AppText variant="title" color={content} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="tabTitle" color={content} isCentered>
         {value}
       </AppText>
       <AppText variant="caption" color={content} isCentered>
@@ -25,13 +25,17 @@ export function StatRow({ children }: PropsWithChildren) {
   return <View style={styles.row}>{children}</View>;
 }
 
+// A tile is as wide as its text needs, and moves to a new row rather than break a word.
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    flex: 1,
-    alignItems: 'center',
+    flexGrow: 1,
+    minWidth: 88,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xs,
     borderRadius: radius.lg,
   },
 });

@@ -12,7 +12,7 @@ import { useUpcomingReminderTimes } from './reminderQueries';
 /** Mounted once by Home: keeps the phone's notifications current, and opens Review when one is tapped. */
 export function useReminderScheduling(): void {
   const { t } = useTranslation();
-  const { reminders } = useServices();
+  const { getNow, reminders } = useServices();
   const navigation = useAppNavigation();
   const times = useUpcomingReminderTimes();
   const title = t('reminders.notificationTitle');
@@ -22,13 +22,15 @@ export function useReminderScheduling(): void {
   // The query keeps the identity of `times` until they change, so most writes cause no native call.
   useEffect(() => {
     if (!times) return;
-    const upcomingReminders = times.map((time) => ({ time, title, body }));
+    const upcomingReminders = times
+      .filter((time) => time > getNow())
+      .map((time) => ({ time, title, body }));
     const update =
       times.length > 0
         ? reminders.replaceReminders(upcomingReminders, channelName)
         : reminders.cancelReminders();
     update.catch(reportError);
-  }, [reminders, times, title, body, channelName]);
+  }, [getNow, reminders, times, title, body, channelName]);
 
   useEffect(
     () =>

@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
 import { useSentencePlayback } from '@/features/audio/useSentencePlayback';
+import { MATERIAL_APPEARANCES } from '@/features/materials/materialAppearance';
 import { formatTimestamp } from '@/i18n/format';
 import { useAppNavigation } from '@/navigation/routes';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics';
@@ -82,7 +83,7 @@ function SourceLink({ card: { material, segment } }: { card: ReviewCard }) {
       style={styles.source}
     >
       <Pill
-        icon="open-outline"
+        icon={MATERIAL_APPEARANCES[material.type].icon}
         label={segment.startMs === null ? title : `${title} · ${formatTimestamp(segment.startMs)}`}
       />
     </Touchable>
