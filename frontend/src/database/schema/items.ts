@@ -45,6 +45,12 @@ export const items = sqliteTable(
     index('items_by_priority_validity').on(table.directionId, table.priorityValidFrom),
     index('items_by_interval').on(table.directionId, table.intervalDays),
     index('items_by_creation').on(table.directionId, table.createdAt),
+    index('items_by_last_mistake')
+      .on(table.directionId, table.lastExamWrongAt)
+      .where(sql`last_exam_wrong_at IS NOT NULL`),
+    index('items_with_open_mistake')
+      .on(table.directionId)
+      .where(sql`due_at <= last_exam_wrong_at`),
     index('items_without_meaning')
       .on(table.directionId, table.createdAt)
       .where(sql`meaning IS NULL`),
