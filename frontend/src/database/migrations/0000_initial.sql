@@ -139,6 +139,8 @@ CREATE INDEX `items_by_priority_expiry` ON `items` (`direction_id`,`priority_exp
 CREATE INDEX `items_by_priority_validity` ON `items` (`direction_id`,`priority_valid_from`);--> statement-breakpoint
 CREATE INDEX `items_by_interval` ON `items` (`direction_id`,`interval_days`);--> statement-breakpoint
 CREATE INDEX `items_by_creation` ON `items` (`direction_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `items_by_last_mistake` ON `items` (`direction_id`,`last_exam_wrong_at`) WHERE last_exam_wrong_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX `items_with_open_mistake` ON `items` (`direction_id`) WHERE due_at <= last_exam_wrong_at;--> statement-breakpoint
 CREATE INDEX `items_without_meaning` ON `items` (`direction_id`,`created_at`) WHERE meaning IS NULL;--> statement-breakpoint
 CREATE TABLE `materials` (
 	`id` text PRIMARY KEY NOT NULL,
