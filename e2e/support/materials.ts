@@ -39,6 +39,8 @@ export async function openAddMaterial(page: Page, typeName: string): Promise<voi
 
 async function saveMaterial(page: Page, title: string): Promise<void> {
   const saveButton = page.getByRole('button', { name: 'Save and open' });
+  // The title is suggested once the file has been read, which also enables the button.
+  await expect(saveButton).toBeEnabled();
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
   await saveButton.tap();
   await expect(saveButton).toBeHidden();

@@ -39,11 +39,30 @@ function validateTitle(title: string): string {
   return trimmedTitle;
 }
 
-function insertSegments(
+function matchMaterial({ direction }: DirectionScope, materialId: string) {
+  return and(eq(materials.directionId, direction.id), eq(materials.id, materialId));
+}
+
+async function updateMaterial(
+  queryable: Queryable,
+  scope: DirectionScope,
+  materialId: string,
+  changes: Partial<Material>,
+): Promise<void> {
+  const rows = await queryable
+    .update(materials)
+    .set(changes)
+    .where(matchMaterial(scope, materialId))
+    .returning({ id: materials.id });
+  if (rows.length === 0)
+    throw new Error(`Direction ${scope.direction.id} has no material ${materialId}`);
+}
+
+async function insertSegments(
   transaction: Queryable,
   materialId: string,
   newSegments: NewSegment[],
-): Promise<void> {
+): Promise<string[]> {
   const rows = newSegments.map((segment, index) => ({
     id: createId(),
     materialId,
@@ -53,7 +72,8 @@ function insertSegments(
     startMs: segment.startMs ?? null,
     endMs: segment.endMs ?? null,
   }));
-  return insertRows(transaction, segments, rows);
+  await insertRows(transaction, segments, rows);
+  return rows.map(({ id }) => id);
 }
 
 /** Links each of the material's contexts to the first line that has its sentence, if any. */
@@ -70,26 +90,30 @@ async function relinkContexts(transaction: Queryable, materialId: string): Promi
     .where(eq(contexts.materialId, materialId));
 }
 
-export function createMaterialRepository({ database, direction, getNow }: DirectionScope) {
+/**
+ * Replaces all of a material's lines, and returns their ids in order. Saved contexts keep their
+ * material, and their line where its text recurs.
+ */
+export async function writeSegments(
+  transaction: Queryable,
+  scope: DirectionScope,
+  materialId: string,
+  newSegments: NewSegment[],
+): Promise<string[]> {
+  await updateMaterial(transaction, scope, materialId, {
+    segmentCount: newSegments.length,
+    lastSegmentIndex: 0,
+    subtitleOffsetMs: 0,
+  });
+  await transaction.delete(segments).where(eq(segments.materialId, materialId));
+  const segmentIds = await insertSegments(transaction, materialId, newSegments);
+  await relinkContexts(transaction, materialId);
+  return segmentIds;
+}
+
+export function createMaterialRepository(scope: DirectionScope) {
+  const { database, direction, getNow } = scope;
   const isInDirection = eq(materials.directionId, direction.id);
-
-  function matchMaterial(materialId: string) {
-    return and(isInDirection, eq(materials.id, materialId));
-  }
-
-  async function updateMaterial(
-    queryable: Queryable,
-    materialId: string,
-    changes: Partial<Material>,
-  ): Promise<void> {
-    const rows = await queryable
-      .update(materials)
-      .set(changes)
-      .where(matchMaterial(materialId))
-      .returning({ id: materials.id });
-    if (rows.length === 0)
-      throw new Error(`Direction ${direction.id} has no material ${materialId}`);
-  }
 
   /** Stores the material with all of its lines or not at all, and returns its id. */
   function createMaterial(material: NewMaterial): Promise<string> {
@@ -110,7 +134,10 @@ export function createMaterialRepository({ database, direction, getNow }: Direct
   }
 
   async function findMaterial(materialId: string): Promise<Material | null> {
-    const [material] = await database.select().from(materials).where(matchMaterial(materialId));
+    const [material] = await database
+      .select()
+      .from(materials)
+      .where(matchMaterial(scope, materialId));
     return material ?? null;
   }
 
@@ -152,32 +179,24 @@ export function createMaterialRepository({ database, direction, getNow }: Direct
     return database.$count(materials);
   }
 
-  /** Replaces all lines. Saved contexts keep their material, and their line where its text recurs. */
-  function replaceSegments(materialId: string, newSegments: NewSegment[]): Promise<void> {
-    return database.runTransaction(async (transaction) => {
-      await updateMaterial(transaction, materialId, {
-        segmentCount: newSegments.length,
-        lastSegmentIndex: 0,
-        subtitleOffsetMs: 0,
-      });
-      await transaction.delete(segments).where(eq(segments.materialId, materialId));
-      await insertSegments(transaction, materialId, newSegments);
-      await relinkContexts(transaction, materialId);
-    });
+  async function replaceSegments(materialId: string, newSegments: NewSegment[]): Promise<void> {
+    await database.runTransaction((transaction) =>
+      writeSegments(transaction, scope, materialId, newSegments),
+    );
   }
 
   /** The new file has no server copy yet. */
   function setMedia(materialId: string, type: MaterialType, media: MaterialMedia): Promise<void> {
-    return updateMaterial(database, materialId, { type, remoteKey: null, ...media });
+    return updateMaterial(database, scope, materialId, { type, remoteKey: null, ...media });
   }
 
   async function renameMaterial(materialId: string, title: string): Promise<void> {
-    await updateMaterial(database, materialId, { title: validateTitle(title) });
+    await updateMaterial(database, scope, materialId, { title: validateTitle(title) });
   }
 
   /** Deletes the rows only. Items stay, and their contexts lose the link to the material. */
   async function deleteMaterial(materialId: string): Promise<void> {
-    await database.delete(materials).where(matchMaterial(materialId));
+    await database.delete(materials).where(matchMaterial(scope, materialId));
   }
 
   return {

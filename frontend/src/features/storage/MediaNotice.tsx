@@ -9,30 +9,36 @@ import type { Material } from '@/database/schema/materials';
 import { useMediaAttachment } from '@/features/materials/useAttachments';
 import { formatBytes } from '@/i18n/format';
 import { useServices } from '@/services/services';
-import { spacing } from '@/theme/metrics';
+import { GUTTER, spacing } from '@/theme/metrics';
 
 import { findMediaUri } from './findMediaUri';
-import { describeFailure, useMediaState } from './mediaState';
+import { describeFailure, type MediaState, useMediaState } from './mediaState';
 import { TransferProgress } from './TransferProgress';
 import { cancelTransfer } from './transferStore';
 import { useMediaTransfers } from './useMediaTransfers';
 
 /** Upload progress or failure with Retry, the download offer, or the missing-file state. Null when all is well. */
 export function MediaNotice({ material }: { material: Material }) {
-  const { t } = useTranslation();
   const { fileStore } = useServices();
-  const { startUpload, startDownload } = useMediaTransfers();
   const { data: uri } = useDatabaseQuery(['mediaNoticeUri', material.localUri], () =>
     findMediaUri(fileStore, material),
   );
   const state = useMediaState(material, material.localUri !== null && uri !== null);
+  if (state.status === 'none' || state.status === 'synced') return null;
+  return (
+    <View style={styles.container}>
+      <StateNotice material={material} state={state} />
+    </View>
+  );
+}
+
+function StateNotice({ material, state }: { material: Material; state: MediaState }) {
+  const { t } = useTranslation();
+  const { startUpload, startDownload } = useMediaTransfers();
   const upload = () => startUpload(material.id);
   const download = () => startDownload(material.id);
 
   switch (state.status) {
-    case 'none':
-    case 'synced':
-      return null;
     case 'running':
       return (
         <View style={styles.transfer}>
@@ -71,7 +77,7 @@ export function MediaNotice({ material }: { material: Material }) {
           action={{ label: t('storage.notice.download'), onPress: download }}
         />
       );
-    case 'missing':
+    default:
       return <MissingFileNotice material={material} message={t('storage.errors.missing')} />;
   }
 }
@@ -82,7 +88,7 @@ function MissingFileNotice({ material, message }: { material: Material; message:
   const { startPick, isBusy, errorMessage } = useMediaAttachment(material);
   const isReplaceable = material.type !== 'image' && !isBusy;
   return (
-    <View style={styles.notices}>
+    <>
       <Notice
         message={isBusy ? t('materials.form.reading') : message}
         action={
@@ -90,12 +96,12 @@ function MissingFileNotice({ material, message }: { material: Material; message:
         }
       />
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: spacing.sm },
+  container: { gap: spacing.sm, marginHorizontal: GUTTER, marginTop: spacing.sm },
   transfer: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   progress: { flex: 1 },
 });
