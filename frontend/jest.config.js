@@ -4,7 +4,10 @@ const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   // These packages ship ES modules only, so they are transformed like jest-expo's own list.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@formatjs|@gorhom|@shopify|@exodus|p-limit|yocto-queue|'),
+    pattern.replace(
+      '(?!(',
+      '(?!(@formatjs|@gorhom|@shopify|@exodus|markdown-it-cjk-friendly|get-east-asian-width|p-limit|yocto-queue|',
+    ),
   ),
 };
 

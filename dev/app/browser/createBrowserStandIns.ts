@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 
+import { createBrowserAudio } from './audio';
 import { createBrowserDateWheel } from './dateWheel';
 import { createBrowserFileStore } from './fileStore';
 import { createBrowserNetwork } from './network';
@@ -11,6 +12,7 @@ import { createBrowserShareSheet } from './shareSheet';
 export function createBrowserStandIns(): Partial<Services> {
   return {
     fetch: (url, init) => fetch(url, init),
+    audio: createBrowserAudio(),
     dateWheel: createBrowserDateWheel(),
     fileStore: createBrowserFileStore(),
     network: createBrowserNetwork(),

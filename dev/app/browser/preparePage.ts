@@ -3,8 +3,9 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Asset } from 'expo-asset';
-import { BackHandler, TextInput } from 'react-native';
+import { BackHandler, Linking, TextInput } from 'react-native';
 
+import { showToast } from '@/components/Toast';
 import { FONT_FAMILY } from '@/theme/typography';
 
 import { lockScrollingAfterLongPress } from './longPressScrollLock';
@@ -37,6 +38,7 @@ export function preparePage(controlUrl: string): void {
   });
   // A browser has no hardware back button, and react-native-web logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove: () => undefined });
+  Linking.openSettings = async () => showToast('On a phone, this opens the system settings.');
   lockScrollingAfterLongPress();
   const style = document.createElement('style');
   // TextField draws its own focus outline, and a phone selects no text on a long press.

@@ -26,6 +26,7 @@ export interface AccountDatabase extends Queryable {
    * `transaction`: a query on the database itself would wait for this call forever.
    */
   runTransaction: <Result>(task: (transaction: Queryable) => Promise<Result>) => Promise<Result>;
+  /** Waits for queued statements. A second call does nothing more. */
   close: () => Promise<void>;
 }
 
@@ -56,6 +57,7 @@ export async function prepareAccountDatabase(
     throw error;
   }
 
+  let closePromise: Promise<void> | undefined;
   const runExclusively = pLimit(1);
   const transaction = createQueryable(connection.execute);
   const database = createQueryable((sql, parameters) =>
@@ -64,6 +66,6 @@ export async function prepareAccountDatabase(
   return Object.assign(database, {
     runTransaction: <Result>(task: (transaction: Queryable) => Promise<Result>) =>
       runExclusively(() => runInTransaction(connection, () => task(transaction))),
-    close: () => runExclusively(() => connection.close()),
+    close: () => (closePromise ??= runExclusively(() => connection.close())),
   });
 }

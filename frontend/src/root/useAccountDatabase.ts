@@ -29,7 +29,7 @@ export function useAccountDatabase(accountId: string) {
         setState({ status: 'failed', error });
       });
     return () => {
-      // A database that failed to open, or that account deletion closed, has nothing left to close.
+      // A database that failed to open has nothing left to close.
       void Promise.allSettled([databasePromise.then((database) => database.close())]);
     };
   }, [accountId, databaseFiles, getNow, attemptCount]);
