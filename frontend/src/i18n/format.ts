@@ -35,6 +35,10 @@ export function formatNumber(value: number, fractionDigitCount = 0): string {
   }).format(value);
 }
 
+export function formatPrice(price: number, currency: string): string {
+  return new Intl.NumberFormat(i18next.language, { style: 'currency', currency }).format(price);
+}
+
 export function formatSeconds(durationMs: number): string {
   return i18next.t('units.seconds', { value: formatNumber(durationMs / 1000, 1) });
 }

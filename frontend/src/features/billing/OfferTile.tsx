@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RadioTile } from '@/components/RadioTile';
+import { formatPrice } from '@/i18n/format';
 import type { Offer } from '@/services/billing';
 
 const MONTHS_PER_YEAR = 12;
@@ -12,20 +13,18 @@ interface OfferTileProps {
 }
 
 export function OfferTile({ offer, isSelected, onSelect }: OfferTileProps) {
-  const { t, i18n } = useTranslation();
-  const priceFormat = new Intl.NumberFormat(i18n.language, {
-    style: 'currency',
-    currency: offer.currency,
-  });
+  const { t } = useTranslation();
   const subtitle =
     offer.period === 'year'
-      ? t('billing.monthlyPrice', { price: priceFormat.format(offer.price / MONTHS_PER_YEAR) })
+      ? t('billing.monthlyPrice', {
+          price: formatPrice(offer.price / MONTHS_PER_YEAR, offer.currency),
+        })
       : t('billing.cancelAnyTime');
   return (
     <RadioTile
       title={t(`billing.periods.${offer.period}`)}
       subtitle={subtitle}
-      value={priceFormat.format(offer.price)}
+      value={formatPrice(offer.price, offer.currency)}
       isSelected={isSelected}
       onPress={onSelect}
     />

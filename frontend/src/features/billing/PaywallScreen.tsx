@@ -12,6 +12,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateView } from '@/components/StateView';
 import { TextButton } from '@/components/TextButton';
 import { useAccount } from '@/features/auth/accountContext';
+import { formatPrice } from '@/i18n/format';
 import { type PaywallReason, type ScreenProps, useAppNavigation } from '@/navigation/routes';
 
 import { CheckoutNotice } from './CheckoutNotice';
@@ -94,7 +95,8 @@ function OfferSelection({
   const navigation = useAppNavigation();
   const storeQuery = useStoreOffers();
   const [selectedOfferId, setSelectedOfferId] = useState<string>();
-  const offerId = selectedOfferId ?? storeQuery.data?.offers[0]?.id;
+  const offers = storeQuery.data?.offers ?? [];
+  const selectedOffer = offers.find((offer) => offer.id === selectedOfferId) ?? offers[0];
   const { startCheckout, pendingAction } = checkout;
 
   const footer = (
@@ -103,7 +105,14 @@ function OfferSelection({
         checkout={checkout}
         hasUnverifiedPurchase={storeQuery.data?.storeTier === 'paid'}
       />
-      {offerId === undefined ? (
+      {selectedOffer && (
+        <AppText variant="secondary" color="textSecondary" isCentered>
+          {t(`billing.renewal.${selectedOffer.period}`, {
+            price: formatPrice(selectedOffer.price, selectedOffer.currency),
+          })}
+        </AppText>
+      )}
+      {selectedOffer === undefined ? (
         <BlockButton
           label={t('billing.stayFree')}
           variant="secondary"
@@ -114,7 +123,7 @@ function OfferSelection({
           label={t('billing.subscribe')}
           isLoading={pendingAction === 'purchase'}
           isDisabled={pendingAction === 'restore'}
-          onPress={() => startCheckout({ action: 'purchase', offerId })}
+          onPress={() => startCheckout({ action: 'purchase', offerId: selectedOffer.id })}
         />
       )}
       <TextButton
@@ -128,7 +137,7 @@ function OfferSelection({
   return (
     <PaywallLayout reason={reason} footer={footer}>
       <QueryView query={storeQuery} isCompact>
-        {({ offers }) =>
+        {() =>
           offers.length === 0 ? (
             <Notice icon="time" message={t('billing.noOffers')} />
           ) : (
@@ -137,12 +146,12 @@ function OfferSelection({
                 <OfferTile
                   key={offer.id}
                   offer={offer}
-                  isSelected={offer.id === offerId}
+                  isSelected={offer === selectedOffer}
                   onSelect={() => setSelectedOfferId(offer.id)}
                 />
               ))}
               <AppText variant="secondary" color="textSecondary" isCentered>
-                {t('billing.renewalNote')}
+                {t('billing.downgradeNote')}
               </AppText>
             </>
           )
