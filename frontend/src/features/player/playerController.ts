@@ -1,6 +1,6 @@
 import type { TimeRange } from '@/features/audio/clips';
+import type { ExclusiveAudio } from '@/features/audio/exclusiveAudio';
 import type { PlaybackResult } from '@/features/audio/playMedia';
-import type { ExclusiveAudio } from '@/features/audio/useExclusiveAudio';
 import type { MediaPlayer } from '@/services/media/mediaPlayer';
 
 import {

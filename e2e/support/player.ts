@@ -1,0 +1,47 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** Taps a button or a switch of the Player by its exact name. */
+export function tapControl(page: Page, name: string): Promise<void> {
+  const options = { name, exact: true };
+  return page.getByRole('button', options).or(page.getByRole('switch', options)).tap();
+}
+
+/** The time or number button of the highlighted line. */
+export function getCurrentLine(page: Page): Locator {
+  return page.locator('[aria-current="true"]');
+}
+
+export function openPlaybackOptions(page: Page): Promise<void> {
+  return page.getByRole('button', { name: /^Speed/ }).tap();
+}
+
+/** Taps the backdrop above the open sheet. */
+export async function closeSheet(page: Page): Promise<void> {
+  await page.touchscreen.tap(195, 12);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+/** Records through Chromium's fake microphone for about two seconds. */
+export async function recordVoice(page: Page): Promise<void> {
+  await tapControl(page, 'Record');
+  await page
+    .getByText(/^[2-9]\.\d s$/)
+    .nth(1)
+    .waitFor();
+  await tapControl(page, 'Stop');
+}
+
+export async function denyMicrophone(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    navigator.permissions.query = async () => ({ state: 'denied' }) as PermissionStatus;
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+}
+
+export async function removeVoices(page: Page, locale: string): Promise<void> {
+  await page.evaluate((removedLocale) => {
+    const voices = speechSynthesis.getVoices().filter((voice) => voice.lang !== removedLocale);
+    speechSynthesis.getVoices = () => voices;
+  }, locale);
+}
