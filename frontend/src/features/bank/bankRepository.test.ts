@@ -1,4 +1,5 @@
 import type { ItemKind } from '@/database/schema/items';
+import { DAY_MS } from '@/features/review/calendarDays';
 import { logReviewEvent } from '@/features/review/reviewEvents';
 import {
   addTestDirection,
@@ -10,8 +11,6 @@ import {
 import { createBankRepository } from './bankRepository';
 import { createItemRepository } from './itemRepository';
 import { parseSpan, saveMarkedSpan } from './testing/spans';
-
-const DAY_MS = 86_400_000;
 
 async function listSurfaces(scope: TestScope, kind: ItemKind, query = '', offset = 0) {
   const rows = await createBankRepository(scope).listItems(kind, query, offset);

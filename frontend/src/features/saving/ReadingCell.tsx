@@ -24,12 +24,11 @@ export function ReadingCell({ sentence, cell, marks, language }: ReadingCellProp
   const styles = useStyles();
 
   function getMarkStyle({ start, end, mark }: CellPart) {
-    if (mark === 'none') return undefined;
-    const ranges = mark === 'saved' ? marks.savedRanges : marks.selectedRanges;
+    if (mark !== 'selected') return mark === 'saved' && styles.saved;
     return [
-      ranges.some((range) => range.start === start) && styles.markStart,
-      ranges.some((range) => range.end === end) && styles.markEnd,
-      styles[mark],
+      styles.selected,
+      marks.selectedRanges.some((range) => range.start === start) && styles.selectionStart,
+      marks.selectedRanges.some((range) => range.end === end) && styles.selectionEnd,
     ];
   }
 
@@ -58,18 +57,16 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: -UNDERLINE_WIDTH,
     borderBottomWidth: UNDERLINE_WIDTH,
     borderBottomColor: colors.savedUnderline,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
     backgroundColor: colors.warningSoft,
   },
   selected: { backgroundColor: colors.primary },
-  markStart: {
+  selectionStart: {
     marginLeft: -spacing.xs / 2,
     paddingLeft: spacing.xs / 2,
     borderTopLeftRadius: spacing.xs,
     borderBottomLeftRadius: spacing.xs,
   },
-  markEnd: {
+  selectionEnd: {
     marginRight: -spacing.xs / 2,
     paddingRight: spacing.xs / 2,
     borderTopRightRadius: spacing.xs,
