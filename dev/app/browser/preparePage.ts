@@ -29,6 +29,14 @@ function registerFonts(): void {
   }
 }
 
+/** A browser scrolls to a focused field, which displaces a sheet that is still sliding in. */
+function preventScrollOnFocus(): void {
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function focusInPlace() {
+    focus.call(this, { preventScroll: true });
+  };
+}
+
 /** Supplies what a phone build has and react-native-web lacks, and adds the dev controls. */
 export function preparePage(controlUrl: string): void {
   registerFonts();
@@ -40,6 +48,7 @@ export function preparePage(controlUrl: string): void {
   BackHandler.addEventListener = () => ({ remove: () => undefined });
   Linking.openSettings = async () => showToast('On a phone, this opens the system settings.');
   lockScrollingAfterLongPress();
+  preventScrollOnFocus();
   const style = document.createElement('style');
   // TextField draws its own focus outline, and a phone selects no text on a long press.
   style.textContent =

@@ -16,8 +16,11 @@ export function createDatabaseQueryKey(...parts: unknown[]): unknown[] {
   return [DATABASE_QUERY_ROOT, ...parts];
 }
 
-export function invalidateDatabaseQueries(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: createDatabaseQueryKey() });
+export async function invalidateDatabaseQueries(queryClient: QueryClient): Promise<void> {
+  const filter = { queryKey: createDatabaseQueryKey() };
+  // Invalidation alone would reuse a query's first read if that began before the write.
+  await queryClient.cancelQueries(filter);
+  await queryClient.invalidateQueries(filter);
 }
 
 /**

@@ -97,6 +97,12 @@ export function HomeTabs() {
 }
 
 const styles = StyleSheet.create({
-  label: { ...textVariants.tabLabel, fontFamily: FONT_FAMILY, marginHorizontal: -spacing.xs },
+  // The label may use the item's padding, which a narrow phone needs.
+  label: {
+    ...textVariants.tabLabel,
+    fontFamily: FONT_FAMILY,
+    marginHorizontal: -spacing.xs,
+    maxWidth: '118%',
+  },
   badge: { fontFamily: FONT_FAMILY, fontSize: textVariants.tabLabel.fontSize, fontWeight: '700' },
 });

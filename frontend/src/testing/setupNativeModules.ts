@@ -5,6 +5,11 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// The whole app runs on real timers and real SQLite, so updates also arrive outside act().
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 // undici calls this Node API, which React Native's preset leaves out of its `performance`.
 Object.assign(performance, { markResourceTiming: () => undefined });
 
@@ -31,3 +36,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// @exodus/bytes takes a global Buffer as a sign of Node's TextDecoder. A phone has neither, so it loads without.
+const { Buffer } = globalThis;
+Reflect.deleteProperty(globalThis, 'Buffer');
+jest.requireActual('@exodus/bytes/encoding.js');
+globalThis.Buffer = Buffer;

@@ -1,9 +1,14 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
+// One listener for the app. `useColorScheme` would add one for every text on the screen.
+const useAppearanceStore = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearanceStore.setState({ colorScheme }));
+
 export function useIsDarkMode(): boolean {
-  return useColorScheme() === 'dark';
+  return useAppearanceStore((state) => state.colorScheme === 'dark');
 }
 
 export function useColors(): Colors {
