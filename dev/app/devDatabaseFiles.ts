@@ -29,7 +29,7 @@ export function wrapDatabaseFiles(services: Services, clock: DevClock): Database
       await clock.synchronizeOffset();
       const database = await services.databaseFiles.openDatabase(accountId);
       if (accountId === DEMO_ACCOUNT_ID)
-        await seedDemoAccount({ accountId, database, getNow: clock.getNow }, services.fileStore);
+        await seedDemoAccount({ accountId, database, getNow: clock.getNow }, services);
       exposeDatabase(database);
       return database;
     },

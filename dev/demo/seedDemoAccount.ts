@@ -9,10 +9,12 @@ import type { AccountScope, DirectionScope } from '@/database/scope';
 import { createDirectionRepository } from '@/features/directions/directionRepository';
 import { createReviewRepository } from '@/features/review/reviewRepository';
 import type { FileStore } from '@/services/fileStore';
+import type { Services } from '@/services/services';
 
 import { DEMO_DIRECTIONS, type DemoDirection } from './content';
 import { seedConversation } from './seedConversation';
 import { seedMaterial } from './seedMaterial';
+import { uploadDemoMedia } from './uploadDemoMedia';
 
 const SEEDED_PREFERENCE = { key: 'isDemoSeeded', schema: z.boolean(), defaultValue: false };
 /** The demo learner reveals every fifth card. */
@@ -65,17 +67,18 @@ async function markVideoAsOpened({ database, direction, getNow }: DirectionScope
 }
 
 /** Fills the demo account the first time that it opens on a phone. */
-export async function seedDemoAccount(scope: AccountScope, fileStore: FileStore): Promise<void> {
+export async function seedDemoAccount(scope: AccountScope, services: Services): Promise<void> {
   if (await readPreference(scope.database, SEEDED_PREFERENCE)) return;
   const now = scope.getNow();
   await scope.database.runTransaction(async (transaction) => {
     const accountScope = { ...scope, database: wrapTransaction(transaction), getNow: () => now };
     for (const demoDirection of DEMO_DIRECTIONS) {
-      const directionScope = await seedDirection(accountScope, fileStore, demoDirection);
+      const directionScope = await seedDirection(accountScope, services.fileStore, demoDirection);
       if (demoDirection.targetLang !== 'en') continue;
       await markVideoAsOpened(directionScope);
       await seedConversation(directionScope);
     }
     await writePreference(transaction, SEEDED_PREFERENCE, true);
   });
+  await uploadDemoMedia(scope, services);
 }
