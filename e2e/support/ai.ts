@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import { executeSql } from './appState';
+import { DAY_MS, executeSql } from './appState';
 import { createDirection } from './directions';
 import { addTextMaterial } from './materials';
 import { signIn } from './session';
@@ -28,12 +28,13 @@ export async function insertPracticeItems(page: Page): Promise<void> {
   for (const [index, [surface, meaning, sentence]] of PRACTICE_ITEMS.entries()) {
     const id = randomUUID();
     const createdAt = Date.now() - index * 60_000;
+    const kind = surface.includes(' ') ? 'phrase' : 'word';
     const start = sentence.indexOf(surface);
     await executeSql(
       page,
       `INSERT INTO items (id, direction_id, kind, surface, match_key, search_text, meaning, priority, interval_days, due_at, created_at)
-       SELECT ?1, id, iif(instr(?2, ' '), 'phrase', 'word'), ?2, ?2, ?2, ?3, 1, 1, ?4 + 86400000, ?4 FROM directions`,
-      [id, surface, meaning, createdAt],
+       SELECT ?, id, ?, ?, ?, ?, ?, 1, 1, ?, ? FROM directions`,
+      [id, kind, surface, surface, surface, meaning, createdAt + DAY_MS, createdAt],
     );
     await executeSql(
       page,
