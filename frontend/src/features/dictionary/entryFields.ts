@@ -2,6 +2,7 @@ import type { DictionaryEntry } from '@phrasefinch/contract/dictionary';
 import { isSpacedLanguage, type Language } from '@phrasefinch/contract/languages';
 
 import { createMatchKey } from '@/text/matchKey';
+import { GAP_SEPARATOR } from '@/text/ranges';
 
 /** What an item takes from a dictionary entry. */
 export interface EntryFields {
@@ -41,6 +42,7 @@ export function getSpokenText(
   entry: DictionaryEntry | undefined,
   language: Language,
 ): string {
-  if (!entry) return surface;
-  return language === 'ja' ? entry.reading || entry.headword : entry.headword;
+  const text = (language === 'ja' && entry?.reading) || (entry?.headword ?? surface);
+  // Some voices read an ellipsis aloud, and all of them pause at a comma.
+  return text.replaceAll(GAP_SEPARATOR, ', ');
 }
