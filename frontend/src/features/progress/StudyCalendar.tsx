@@ -21,7 +21,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 import { listCalendarWeeks } from './calendarWeeks';
 import { createProgressRepository } from './progressRepository';
 
-const DAY_SIZE = 34;
+const DAY_SIZE = 32;
 const MAX_GRID_FONT_SCALE = 1.2;
 
 export function StudyCalendar() {

@@ -15,6 +15,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics';
 
 import { CardFace } from './CardFace';
 import type { ReviewCard } from './reviewRepository';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 import type { SessionCard } from './useReviewSession';
 import { startCardVisit, useVisitEvents } from './useVisitEvents';
 
@@ -25,7 +26,9 @@ export function CardView({ card }: { card: SessionCard }) {
   const { item, context } = card;
   const { playSentence, stopPlayback, isPlaying } = useSentencePlayback();
   const logVisitEvent = useVisitEvents(item.id, true);
-  useEffect(startCardVisit, []);
+  const isNarrow = useIsNarrowWindow();
+  const audioIcon = isPlaying ? 'stop' : 'volume-high';
+  useEffect(() => startCardVisit(), []);
 
   function playAudio() {
     logVisitEvent('pronounce');
@@ -53,14 +56,14 @@ export function CardView({ card }: { card: SessionCard }) {
         <BlockButton
           variant="secondary"
           isCompact
-          icon={isPlaying ? 'stop' : 'volume-high'}
+          icon={isNarrow ? undefined : audioIcon}
           label={t(isPlaying ? 'review.card.stopAudio' : 'review.card.playAudio')}
           onPress={isPlaying ? stopPlayback : playAudio}
         />
         <BlockButton
           variant="secondary"
           isCompact
-          icon="book-outline"
+          icon={isNarrow ? undefined : 'book-outline'}
           label={t('review.card.openDetail')}
           onPress={openDetail}
         />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BlockButton } from '@/components/BlockButton';
@@ -12,14 +12,13 @@ import { spacing } from '@/theme/metrics';
 
 import type { DueSummary } from './dueRepository';
 import { formatNextDue } from './formatNextDue';
-
-const MIN_DISPLAY_TITLE_WIDTH = 375;
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export function DueHero({ dueCount, duePhraseCount, nextDueAt }: DueSummary) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { getNow } = useServices();
-  const isNarrow = useWindowDimensions().width < MIN_DISPLAY_TITLE_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const hasDueItems = dueCount > 0;
   const dueWordCount = dueCount - duePhraseCount;
   return (

@@ -48,7 +48,7 @@ export function ReviewScreen() {
           icon="stats-chart"
           tone="success"
           title={t('progress.title')}
-          subtitle={totals && t('review.progressSummary', { ...totals })}
+          subtitle={totals?.savedCount ? t('review.progressSummary', { ...totals }) : undefined}
           onPress={() => navigation.navigate('Progress')}
         />
       </ListGroup>

@@ -8,7 +8,7 @@ import type { DirectionScope } from '@/database/scope';
 import { refreshPriorities } from './refreshPriorities';
 import { logReviewEvent } from './reviewEvents';
 
-export const MAX_SESSION_SIZE = 50;
+const MAX_SESSION_SIZE = 50;
 const KINDS_IN_REVIEW_ORDER: ItemKind[] = ['phrase', 'word'];
 
 export type ReviewMode = 'due' | 'early';
