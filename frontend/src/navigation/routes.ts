@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { MaterialType } from '@/database/schema/materials';
+
 export type HomeTabRoutes = Record<
   'Materials' | 'WordBank' | 'Review' | 'AiPractice' | 'Exams',
   undefined
@@ -23,7 +25,7 @@ interface RouteParameters {
   Home: NavigatorScreenParams<HomeTabRoutes> | undefined;
   Directions: undefined;
   DirectionEditor: { directionId: string } | undefined;
-  AddMaterial: undefined;
+  AddMaterial: { type: MaterialType } | undefined;
   ImageWords: { materialId: string };
   Player: { materialId: string; segmentIndex?: number };
   SentenceDetail: { segmentId: string };

@@ -46,7 +46,7 @@ function OpenAccount({
 }) {
   const { apiUrl, fetch } = useServices();
   const navigationTheme = useNavigationTheme();
-  const direction = useActiveDirectionStore((state) => state.direction);
+  const { direction, restartCount } = useActiveDirectionStore();
   const apiClient = useMemo(
     () =>
       createApiClient({ apiUrl, fetch, token, onUnauthorized: () => markSessionExpired(token) }),
@@ -61,7 +61,7 @@ function OpenAccount({
   return (
     <AccountContext value={accountContext}>
       {/* The key discards every screen and cached query of the previous direction. */}
-      <QueryProvider key={direction?.id}>
+      <QueryProvider key={`${direction?.id}:${restartCount}`}>
         <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
           <BottomSheetModalProvider>
             <RootStack hasDirection={direction !== null} />

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { AccountScope } from '@/database/scope';
+import { deleteStaleExports } from '@/features/backup/backupFiles';
 import { loadActiveDirection } from '@/features/directions/activeDirection';
 import { reportError } from '@/services/crashReporting';
 import { useServices } from '@/services/services';
@@ -12,7 +13,7 @@ type DatabaseState =
 
 /** Keeps the account's database open while mounted. A failure never deletes or replaces the file. */
 export function useAccountDatabase(accountId: string) {
-  const { databaseFiles, getNow } = useServices();
+  const { databaseFiles, fileStore, getNow } = useServices();
   const [state, setState] = useState<DatabaseState>({ status: 'opening' });
   const [attemptCount, setAttemptCount] = useState(0);
 
@@ -23,6 +24,7 @@ export function useAccountDatabase(accountId: string) {
         const scope = { accountId, database, getNow };
         await loadActiveDirection(scope);
         setState({ status: 'open', scope });
+        deleteStaleExports(scope, fileStore).catch(reportError);
       })
       .catch((error: unknown) => {
         reportError(error);
@@ -32,7 +34,7 @@ export function useAccountDatabase(accountId: string) {
       // A database that failed to open has nothing left to close.
       void Promise.allSettled([databasePromise.then((database) => database.close())]);
     };
-  }, [accountId, databaseFiles, getNow, attemptCount]);
+  }, [accountId, databaseFiles, fileStore, getNow, attemptCount]);
 
   function reopenDatabase() {
     setState({ status: 'opening' });

@@ -7,8 +7,15 @@ import { useAccount } from '@/features/auth/accountContext';
 
 import { createDirectionRepository } from './directionRepository';
 
-export const useActiveDirectionStore = create<{ direction: Direction | null }>(() => ({
+interface ActiveDirectionState {
+  direction: Direction | null;
+  /** Increases when the rows under the screens have been replaced. */
+  restartCount: number;
+}
+
+export const useActiveDirectionStore = create<ActiveDirectionState>(() => ({
   direction: null,
+  restartCount: 0,
 }));
 
 /** Publishes the database's active direction. Call it after every write to the directions table. */
@@ -16,6 +23,15 @@ export async function loadActiveDirection(scope: AccountScope): Promise<void> {
   useActiveDirectionStore.setState({
     direction: await createDirectionRepository(scope).findActiveDirection(),
   });
+}
+
+/** Like `loadActiveDirection`, but discards every screen even if the direction's id is the same. */
+export async function restartOnActiveDirection(scope: AccountScope): Promise<void> {
+  const direction = await createDirectionRepository(scope).findActiveDirection();
+  useActiveDirectionStore.setState(({ restartCount }) => ({
+    direction,
+    restartCount: restartCount + 1,
+  }));
 }
 
 export function useDirection(): Direction {

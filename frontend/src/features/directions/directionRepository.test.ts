@@ -12,15 +12,13 @@ beforeEach(async () => {
 });
 
 async function addMaterial(): Promise<void> {
-  await scope.database
-    .insert(materials)
-    .values({
-      id: 'm',
-      directionId: scope.direction.id,
-      type: 'text',
-      title: 'Title',
-      createdAt: 0,
-    });
+  await scope.database.insert(materials).values({
+    id: 'm',
+    directionId: scope.direction.id,
+    type: 'text',
+    title: 'Title',
+    createdAt: 0,
+  });
 }
 
 describe('createDirection', () => {
