@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { QueryView } from '@/components/QueryView';
@@ -26,9 +26,13 @@ export function BankList({ kind, query, emptyState }: BankListProps) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [kind, query]);
 
-  function loadNextPage() {
-    if (bankList.hasNextPage) void bankList.fetchNextPage({ cancelRefetch: false });
-  }
+  // The list reports its end only once, and a write can cancel the read of the next page.
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = bankList;
+  const [exhaustedItems, setExhaustedItems] = useState<BankItem[] | null>(null);
+  const needsNextPage = exhaustedItems === data && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, fetchNextPage]);
 
   return (
     <QueryView query={bankList}>
@@ -48,7 +52,7 @@ export function BankList({ kind, query, emptyState }: BankListProps) {
                 isLast={index === bankItems.length - 1}
               />
             )}
-            onEndReached={loadNextPage}
+            onEndReached={() => setExhaustedItems(bankItems)}
             onEndReachedThreshold={2}
             // An item whose priority has risen must appear at the top, not above the viewport.
             maintainVisibleContentPosition={{ disabled: true }}

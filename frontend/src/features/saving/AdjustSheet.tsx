@@ -120,5 +120,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.lg,
   },
-  surface: { flex: 1 },
+  surface: { flex: 1, minWidth: 0 },
 });

@@ -52,7 +52,7 @@ export function ReadingCell({ sentence, cell, marks, language }: ReadingCellProp
 // No mark changes a cell's size, so the text never reflows under the finger.
 const useStyles = createThemedStyles((colors) => ({
   cell: { flexDirection: 'row', maxWidth: '100%', paddingVertical: LINE_GAP / 2 },
-  text: { flexShrink: 1, lineHeight: textVariants.reading.lineHeight - LINE_GAP },
+  text: { flexShrink: 1, minWidth: 0, lineHeight: textVariants.reading.lineHeight - LINE_GAP },
   saved: {
     marginBottom: -UNDERLINE_WIDTH,
     borderBottomWidth: UNDERLINE_WIDTH,
