@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { captureScreen } from './captureScreen';
 import { createDirection, setBackendReachable, signIn, test } from '../support';
 import {
@@ -14,6 +12,7 @@ import {
   SUBTITLE_FIXTURE,
   VIDEO_FIXTURE,
 } from '../support/materials';
+import { tapControl } from '../support/player';
 import { deleteCachedMedia, openStorageCleanup, waitForUpload } from '../support/storage';
 
 const ARTICLE = `Why we sleep badly
@@ -39,10 +38,6 @@ Unreadable.
 Keep an eye on bed four, will you?
 幫我留意四號床，好嗎？
 `;
-
-function goBack(page: Page): Promise<void> {
-  return page.getByRole('button', { name: 'Back' }).tap();
-}
 
 test.beforeEach(async ({ page }) => {
   await signIn(page);
@@ -79,9 +74,9 @@ test('adding a material', async ({ page }) => {
 
 test('the materials list and storage', async ({ page }) => {
   await addSubtitleMaterial(page, 'Night Shift, episode 2');
-  await goBack(page);
+  await tapControl(page, 'Back');
   await addTextMaterial(page, 'Why we sleep badly', ARTICLE);
-  await goBack(page);
+  await tapControl(page, 'Back');
   await setBackendReachable(page, false);
   await addAudioMaterial(page, 'Small talk at work', { subtitles: null });
   await page
@@ -89,7 +84,7 @@ test('the materials list and storage', async ({ page }) => {
     .last()
     .waitFor();
   await captureScreen(page, 'transcript-prompt-offline');
-  await goBack(page);
+  await tapControl(page, 'Back');
   await setBackendReachable(page, true);
   await addVideoMaterial(page, 'The Island Bakery', { subtitles: null });
   await waitForUpload(page, 'The Island Bakery');
@@ -97,7 +92,7 @@ test('the materials list and storage', async ({ page }) => {
   await chooseFile(page, 'Add subtitles', SUBTITLE_FIXTURE);
   await page.getByText('Added 6 lines').waitFor();
   await page.getByText('Added 6 lines').waitFor({ state: 'hidden' });
-  await goBack(page);
+  await tapControl(page, 'Back');
   await captureScreen(page, 'materials', { isMain: true });
 
   await page.getByRole('button', { name: 'Options for Night Shift, episode 2' }).tap();
@@ -117,8 +112,8 @@ test('the materials list and storage', async ({ page }) => {
   await captureScreen(page, 'storage-only-copy');
   await page.getByRole('button', { name: 'Cancel' }).tap();
 
-  await goBack(page);
-  await goBack(page);
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Back');
   await getMaterialCard(page, 'The Island Bakery').tap();
   await page.getByRole('button', { name: 'Download' }).waitFor();
   await captureScreen(page, 'media-download-offer');

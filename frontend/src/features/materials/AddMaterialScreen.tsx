@@ -6,6 +6,7 @@ import { requestConfirmation } from '@/components/Confirmation';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { MaterialType } from '@/database/schema/materials';
 import { ImageForm } from '@/features/images/ImageForm';
+import type { ScreenProps } from '@/navigation/routes';
 
 import { FileForm } from './FileForm';
 import type { FormFrame } from './MaterialForm';
@@ -14,10 +15,10 @@ import { TypePicker } from './TypePicker';
 import { createDiscardConfirmation, UnsavedInputContext } from './unsavedInput';
 import { useMaterialQuota } from './useMaterials';
 
-export function AddMaterialScreen() {
+export function AddMaterialScreen({ route }: ScreenProps<'AddMaterial'>) {
   const { t } = useTranslation();
   const quota = useMaterialQuota();
-  const [type, setType] = useState<MaterialType>('text');
+  const [type, setType] = useState<MaterialType>(route.params?.type ?? 'text');
   const [hasInput, setHasInput] = useState(false);
 
   async function changeType(newType: MaterialType) {

@@ -24,7 +24,7 @@ export function MaterialsScreen() {
   const [filterType, setFilterType] = useState<MaterialType | null>(null);
   const [menuMaterial, setMenuMaterial] = useState<Material | null>(null);
   const { query, loadMore } = useMaterialList(filterType);
-  const requestAddMaterial = useAddMaterialRequest();
+  const requestAddMaterial = useAddMaterialRequest(filterType);
   const openMaterial = useOpenMaterial();
 
   const hasFilters = query.data && (query.data.type !== null || query.data.materials.length > 0);

@@ -48,11 +48,12 @@ export function TypePicker({ value, onChange }: TypePickerProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   // A long translation widens its tile instead of being cut.
-  tile: { flexGrow: 1, minWidth: '16%' },
+  tile: { flexGrow: 1 },
   face: {
+    minWidth: 52,
     flexDirection: 'column',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: spacing.sm + 2,
   },
 });

@@ -10,7 +10,7 @@ import { describeImportError } from './describeImportError';
 import { importMaterial, type MaterialImport } from './importMaterial';
 import { useUnsavedInput } from './unsavedInput';
 
-/** Saves a form of Add Material, starts the upload of its file, and replaces the screen by Player. */
+/** Saves a form of Add Material, starts the upload of its file, and opens the new material. */
 export function useMaterialImport(hasInput: boolean) {
   const scope = useDirectionScope();
   const { fileStore } = useServices();
@@ -21,7 +21,7 @@ export function useMaterialImport(hasInput: boolean) {
   return useDatabaseMutation(
     (material: MaterialImport) => importMaterial(scope, fileStore, material),
     {
-      onSuccess: (materialId, { source }) => {
+      onSuccess: (materialId, { type, source }) => {
         if (source) {
           startUpload(materialId);
           fileStore.deleteCachedCopy(source.uri).catch(reportError);
@@ -29,7 +29,7 @@ export function useMaterialImport(hasInput: boolean) {
         // The learner can leave while a large file is copied.
         if (!navigation.isFocused()) return;
         allowLeaving();
-        navigation.replace('Player', { materialId });
+        navigation.replace(type === 'image' ? 'ImageWords' : 'Player', { materialId });
       },
       onError: (error) => showToast(describeImportError(error), 'danger'),
     },

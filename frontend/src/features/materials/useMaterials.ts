@@ -43,8 +43,8 @@ export function useMaterialQuota(): { usedCount: number; limit: number } | null 
   return usedCount === undefined || limit === Infinity ? null : { usedCount, limit };
 }
 
-/** Returns a function that opens Add Material. At the limit, the paywall comes first. */
-export function useAddMaterialRequest(): () => void {
+/** Returns a function that opens Add Material on `type`. At the limit, the paywall comes first. */
+export function useAddMaterialRequest(type: MaterialType | null): () => void {
   const { account } = useAccount();
   const repository = useRepository(createMaterialRepository);
   const requestUpgrade = useUpgradeRequest();
@@ -53,7 +53,7 @@ export function useAddMaterialRequest(): () => void {
     const materialCount = await repository.countAccountMaterials();
     const isWithinLimit = materialCount < TIER_LIMITS[account.tier].materialCount;
     if (isWithinLimit || (await requestUpgrade({ limit: 'materials' })))
-      navigation.navigate('AddMaterial');
+      navigation.navigate('AddMaterial', type ? { type } : undefined);
   });
   return mutate;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
+import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { MATERIAL_APPEARANCES } from '@/features/materials/materialAppearance';
 import { formatBytes } from '@/i18n/format';
@@ -21,65 +22,24 @@ interface MediaUsageRowProps {
   onDelete: () => void;
 }
 
-function getLocation({ material, localSizeBytes }: MediaUsage) {
-  if (localSizeBytes === null) return 'remoteOnly';
-  return material.remoteKey === null ? 'localOnly' : 'synced';
-}
-
 export function MediaUsageRow({ usage, totalBytes, onDelete }: MediaUsageRowProps) {
   const { t } = useTranslation();
-  const { material, localSizeBytes } = usage;
-  const state = useMediaState(material, localSizeBytes !== null);
-  const { icon, tone } = MATERIAL_APPEARANCES[material.type];
-  const size = formatBytes(localSizeBytes ?? material.sizeBytes);
-  const isTransferring = state.status === 'running';
-  return (
-    <View style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
-      <View style={styles.text}>
-        <AppText variant="rowTitle" numberOfLines={2}>
-          {material.title}
-        </AppText>
-        {isTransferring ? (
-          <TransferProgress transfer={state} />
-        ) : (
-          <>
-            <ProgressBar
-              label={t('storage.shareOfStorage')}
-              progress={(localSizeBytes ?? 0) / (totalBytes || 1)}
-            />
-            <AppText variant="secondary" color="textSecondary">
-              {t(`storage.locations.${getLocation(usage)}`, { size })}
-            </AppText>
-          </>
-        )}
-        {state.status === 'failed' && (
-          <AppText role="alert" variant="secondary" weight="medium" color="danger">
-            {describeFailure(state)}
-          </AppText>
-        )}
-      </View>
-      <View style={styles.actions}>
-        {isTransferring ? (
-          <IconButton
-            icon="close"
-            label={t('storage.cancelTransfer', { title: material.title })}
-            onPress={() => cancelTransfer(material.id)}
-          />
-        ) : (
-          <FileActions usage={usage} onDelete={onDelete} />
-        )}
-      </View>
-    </View>
-  );
-}
-
-function FileActions({ usage, onDelete }: Omit<MediaUsageRowProps, 'totalBytes'>) {
-  const { t } = useTranslation();
   const { startUpload, startDownload } = useMediaTransfers();
-  const { id, title } = usage.material;
-  const location = getLocation(usage);
-  if (location === 'remoteOnly') {
+  const { id, title, type } = usage.material;
+  const isOnPhone = usage.localSizeBytes !== null;
+  const state = useMediaState(usage.material, isOnPhone);
+  const { icon, tone } = MATERIAL_APPEARANCES[type];
+  const uploadAction = { label: t('storage.notice.upload'), onPress: () => startUpload(id) };
+
+  function renderButton() {
+    if (state.status === 'running') {
+      const label = t('storage.cancelTransfer', { title });
+      return <IconButton icon="close" label={label} onPress={() => cancelTransfer(id)} />;
+    }
+    if (isOnPhone) {
+      const label = t('storage.deleteFile', { title });
+      return <IconButton icon="trash-outline" label={label} onPress={onDelete} />;
+    }
     return (
       <IconButton
         icon="cloud-download-outline"
@@ -89,27 +49,67 @@ function FileActions({ usage, onDelete }: Omit<MediaUsageRowProps, 'totalBytes'>
       />
     );
   }
+
   return (
-    <>
-      {location === 'localOnly' && (
-        <IconButton
-          icon="cloud-upload-outline"
-          variant="tinted"
-          label={t('storage.uploadFile', { title })}
-          onPress={() => startUpload(id)}
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.text}>
+          <AppText variant="rowTitle" numberOfLines={2}>
+            {title}
+          </AppText>
+          {state.status === 'running' ? (
+            <TransferProgress transfer={state} />
+          ) : (
+            <SizeSummary usage={usage} totalBytes={totalBytes} />
+          )}
+        </View>
+        {renderButton()}
+      </View>
+      {state.status === 'localOnly' && (
+        <Notice
+          icon="cloud-upload"
+          message={t('storage.notice.noServerCopy')}
+          action={uploadAction}
         />
       )}
-      <IconButton
-        icon="trash-outline"
-        label={t('storage.deleteFile', { title })}
-        onPress={onDelete}
+      {state.status === 'failed' && (
+        <Notice
+          tone="danger"
+          message={describeFailure(state)}
+          action={
+            state.kind === 'upload' ? { ...uploadAction, label: t('common.retry') } : undefined
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+function getLocation({ material, localSizeBytes }: MediaUsage) {
+  if (localSizeBytes === null) return 'remoteOnly';
+  return material.remoteKey === null ? 'localOnly' : 'synced';
+}
+
+function SizeSummary({ usage, totalBytes }: Omit<MediaUsageRowProps, 'onDelete'>) {
+  const { t } = useTranslation();
+  const { material, localSizeBytes } = usage;
+  const size = formatBytes(localSizeBytes ?? material.sizeBytes);
+  return (
+    <>
+      <ProgressBar
+        label={t('storage.shareOfStorage')}
+        progress={localSizeBytes ? localSizeBytes / totalBytes : 0}
       />
+      <AppText variant="secondary" color="textSecondary">
+        {t(`storage.locations.${getLocation(usage)}`, { size })}
+      </AppText>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  container: { gap: spacing.sm, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: spacing.xs },
-  actions: { flexDirection: 'row', gap: spacing.xs },
 });
