@@ -102,6 +102,13 @@ test.describe('Sentence Detail', () => {
     await expect(page.getByText(EXPLANATION_END)).toBeVisible();
   });
 
+  test('offers an AI meaning for a word with no entry', async ({ page }) => {
+    await openSentenceDetail(page);
+    await getButton(page, 'above').tap();
+    await getButton(page, 'Ask AI for the meaning here').tap();
+    await expect(page.getByText('AI meaning in this sentence')).toBeVisible();
+  });
+
   test('keeps tokens tappable offline', async ({ page }) => {
     await setBackendReachable(page, false);
     await openSentenceDetail(page);
@@ -135,7 +142,7 @@ test.describe('AI Practice', () => {
   test('keeps the draft when the paywall is declined', async ({ page }) => {
     await setDevState(page, { aiOutcome: 'dailyLimit' });
     await sendMessage(page, 'My flight was called off.');
-    await getButton(page, 'Stay on the free plan').tap();
+    await getButton(page, 'Close').tap();
     await expect(page.getByRole('textbox', { name: 'Reply in English' })).toHaveValue(
       'My flight was called off.',
     );

@@ -4,6 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useIsOnline } from '@/api/connectivity';
 import { BlockButton } from '@/components/BlockButton';
@@ -28,6 +29,8 @@ export function AiPracticeScreen() {
   const isAiConfigured = useAiUsage().data?.isAiConfigured ?? true;
   const [mode, setMode] = useState<AiPracticeMode>('conversation');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // With the keyboard open, a small phone needs the chips' height for the messages.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const sessionQuery = usePracticeSession(mode);
 
   // The server may have gone away while the phone kept its network.
@@ -61,7 +64,7 @@ export function AiPracticeScreen() {
     <Screen
       header={<HomeHeader title={t('tabs.ai')} action={menuButton} isNoticeHidden={!isOnline} />}
     >
-      <View style={styles.modes}>
+      <View style={isKeyboardVisible ? styles.hidden : styles.modes}>
         <ChipRow
           label={t('ai.practice.modeLabel')}
           options={AI_PRACTICE_MODES.map((value) => ({
@@ -80,4 +83,7 @@ export function AiPracticeScreen() {
   );
 }
 
-const styles = StyleSheet.create({ modes: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  modes: { paddingBottom: spacing.sm },
+  hidden: { display: 'none' },
+});

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -16,13 +16,16 @@ import { createThemedStyles } from '@/theme/useTheme';
 import { findUsedItemIds } from './usedItems';
 import type { PracticeSession } from './usePracticeSession';
 
-const VISIBLE_ITEM_COUNT = 3;
+/** Below this width, three pills would have their labels cut. */
+const MIN_THREE_PILL_WIDTH = 375;
 
 /** The session's items, ticked off as the learner uses them. A tap lists them all with their meanings. */
 export function ItemStrip({ session: { items, messages } }: { session: PracticeSession }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { targetLang } = useDirection();
+  const { width, fontScale } = useWindowDimensions();
+  const visibleCount = width / fontScale < MIN_THREE_PILL_WIDTH ? 2 : 3;
   const [isListOpen, setIsListOpen] = useState(false);
   const usedIds = useMemo(() => {
     const texts = messages.filter(({ role }) => role === 'user').map(({ text }) => text);
@@ -32,10 +35,10 @@ export function ItemStrip({ session: { items, messages } }: { session: PracticeS
   // The ticked items give way, so that one still to use is always in view.
   const usedItems = items.filter(({ id }) => usedIds.has(id));
   const unusedItems = items.filter(({ id }) => !usedIds.has(id));
-  const visibleUsedCount = VISIBLE_ITEM_COUNT - Math.min(unusedItems.length, 1);
+  const visibleUsedCount = visibleCount - Math.min(unusedItems.length, 1);
   const visibleItems = [...usedItems.slice(-visibleUsedCount), ...unusedItems].slice(
     0,
-    VISIBLE_ITEM_COUNT,
+    visibleCount,
   );
   const hiddenCount = items.length - visibleItems.length;
   const usedCountLabel = t('ai.practice.usedCount', { used: usedIds.size, total: items.length });

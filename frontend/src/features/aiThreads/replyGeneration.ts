@@ -31,7 +31,7 @@ export function createReplyGeneration(
   client: ApiClient,
   request: ReplyRequest,
 ) {
-  const { subject, style, sentence, items, isRetry } = request;
+  const { subject, style, sentence, isRetry } = request;
   const repository = createThreadRepository(scope);
   const controller = new AbortController();
   let abortStatus: 'stopped' | 'abandoned' | undefined;
@@ -50,7 +50,7 @@ export function createReplyGeneration(
     const body = trimStreamRequest({
       mode: subject.mode,
       style,
-      context: { ...scope.direction, sentence, items },
+      context: { ...scope.direction, sentence, items: turn.items },
       messages: turn.history,
     });
     const sentAt = scope.getNow();

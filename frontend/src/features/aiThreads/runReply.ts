@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { notifyManager, type QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/apiClient';
 import { ApiError } from '@/api/apiError';
@@ -71,11 +71,13 @@ export async function runReply(
   // Invalidation would skip a screen in the background, which then returns with a stale reply.
   async function reloadThread() {
     const queryKey = createDatabaseQueryKey(THREAD_QUERY_NAME, threadKey);
-    await queryClient.cancelQueries({ queryKey }, { revert: false, silent: true });
+    await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(
       queryKey,
       await createThreadRepository(scope).findThread(request.subject),
     );
+    // Screens get the rows a tick later. A reply that ended sooner would flash as interrupted.
+    await new Promise<void>((resolve) => notifyManager.schedule(resolve));
   }
 
   function handleBegin(messageId: string) {

@@ -44,6 +44,11 @@ describe('threadRepository', () => {
     expect(await repository.findThread(SUBJECT)).toMatchObject({ items: [] });
   });
 
+  it('begins a turn with the chosen items, not with the seed items', async () => {
+    await repository.setThreadItems('rewrite', [{ ...ITEM, surface: 'bakery' }]);
+    expect((await beginTurn('Hello')).items).toMatchObject([{ surface: 'bakery' }]);
+  });
+
   it('keeps the messages when the items change', async () => {
     await beginTurn('Hello');
     await repository.setThreadItems('rewrite', [{ ...ITEM, surface: 'bakery' }]);

@@ -19,6 +19,7 @@ export type ThreadSubject =
 
 export interface NewTurn {
   subject: ThreadSubject;
+  /** Used unless the thread already has items. */
   items: ThreadItem[];
   style: AiStyle;
   /** Omitted when the AI opens the thread. */
@@ -28,6 +29,7 @@ export interface NewTurn {
 /** An exchange that is stored and waits for the text of its reply. */
 export interface Turn {
   replyId: string;
+  items: ThreadItem[];
   /** The messages before the reply. */
   history: ThreadMessage[];
   /** Reverts what beginning the turn wrote. */
@@ -69,18 +71,25 @@ export function createThreadRepository({ database, direction, getNow }: Directio
     return Math.max(getNow(), (previousRow?.createdAt ?? 0) + 1);
   }
 
-  async function saveThread(transaction: Queryable, subject: ThreadSubject, items: ThreadItem[]) {
-    const previousThread = await findThread(subject, transaction);
-    const threadId = previousThread?.id ?? createId();
+  /** Sets the items of `thread`, or creates a thread with them if it is null. Returns its id. */
+  async function saveThread(
+    transaction: Queryable,
+    subject: ThreadSubject,
+    thread: Thread | null,
+    items: ThreadItem[],
+  ): Promise<string> {
+    const threadId = thread?.id ?? createId();
     await transaction
       .insert(aiThreads)
       .values({ ...subject, id: threadId, directionId: direction.id, items, createdAt: getNow() })
       .onConflictDoUpdate({ target: aiThreads.id, set: { items } });
-    return { threadId, previousThread };
+    return threadId;
   }
 
   async function setThreadItems(mode: AiPracticeMode, items: ThreadItem[]): Promise<void> {
-    await database.runTransaction((transaction) => saveThread(transaction, { mode }, items));
+    await database.runTransaction(async (transaction) =>
+      saveThread(transaction, { mode }, await findThread({ mode }, transaction), items),
+    );
   }
 
   /** Replaces the current thread by an empty one. Earlier replies stay, for their latencies. */
@@ -88,7 +97,7 @@ export function createThreadRepository({ database, direction, getNow }: Directio
     return database.runTransaction(async (transaction) => {
       const thread = await findThread({ mode }, transaction);
       if (!thread?.messages.length) {
-        await saveThread(transaction, { mode }, []);
+        await saveThread(transaction, { mode }, thread, []);
         return;
       }
       await transaction.insert(aiThreads).values({
@@ -115,9 +124,11 @@ export function createThreadRepository({ database, direction, getNow }: Directio
   }
 
   /** Stores the question and an empty, interrupted reply. */
-  function beginTurn({ subject, items, style, question }: NewTurn): Promise<Turn> {
+  function beginTurn({ subject, items: seedItems, style, question }: NewTurn): Promise<Turn> {
     return database.runTransaction(async (transaction) => {
-      const { threadId, previousThread } = await saveThread(transaction, subject, items);
+      const previousThread = await findThread(subject, transaction);
+      const items = previousThread?.items.length ? previousThread.items : seedItems;
+      const threadId = await saveThread(transaction, subject, previousThread, items);
       const previousMessages = previousThread?.messages ?? [];
       const createdAt = getTimeAfter(previousMessages.at(-1));
       const columns = { threadId, style, latencyMs: null, createdAt };
@@ -136,6 +147,7 @@ export function createThreadRepository({ database, direction, getNow }: Directio
       await transaction.insert(aiMessages).values(newMessages);
       return {
         replyId: reply.id,
+        items,
         history: [...previousMessages, ...questions],
         cancel: () =>
           revertTurn(
@@ -149,10 +161,15 @@ export function createThreadRepository({ database, direction, getNow }: Directio
 
   /** Returns the turn of the last reply, whose text stays until a new one arrives. */
   async function reopenLastTurn(subject: ThreadSubject): Promise<Turn> {
-    const messages = (await findThread(subject))?.messages ?? [];
+    const { items = [], messages = [] } = (await findThread(subject)) ?? {};
     const reply = messages.at(-1);
     if (!reply) throw new Error(`The ${subject.mode} thread has no reply to retry`);
-    return { replyId: reply.id, history: messages.slice(0, -1), cancel: () => Promise.resolve() };
+    return {
+      replyId: reply.id,
+      items,
+      history: messages.slice(0, -1),
+      cancel: () => Promise.resolve(),
+    };
   }
 
   async function updateReply(replyId: string, update: ReplyUpdate): Promise<void> {

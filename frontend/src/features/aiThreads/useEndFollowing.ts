@@ -11,7 +11,7 @@ const END_THRESHOLD = 48;
 export function useEndFollowing<Row>(followedId: string | undefined) {
   const listRef = useRef<FlashListRef<Row>>(null);
   const isFollowingRef = useRef(false);
-  const previousOffsetRef = useRef(0);
+  const previousScrollRef = useRef({ offset: 0, endOffset: 0 });
 
   function followEnd() {
     if (isFollowingRef.current)
@@ -25,11 +25,15 @@ export function useEndFollowing<Row>(followedId: string | undefined) {
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const isAtEnd =
-      contentOffset.y + layoutMeasurement.height >= contentSize.height - END_THRESHOLD;
-    if (isAtEnd) isFollowingRef.current = followedId !== undefined;
-    else if (contentOffset.y < previousOffsetRef.current) isFollowingRef.current = false;
-    previousOffsetRef.current = contentOffset.y;
+    const offset = contentOffset.y;
+    const endOffset = contentSize.height - layoutMeasurement.height;
+    const previousScroll = previousScrollRef.current;
+    previousScrollRef.current = { offset, endOffset };
+    // A change of size moves the offset too, and says nothing about what the learner wants.
+    if (endOffset !== previousScroll.endOffset) return;
+    const distanceToEnd = endOffset - offset;
+    if (offset < previousScroll.offset && distanceToEnd > 1) isFollowingRef.current = false;
+    else if (distanceToEnd < END_THRESHOLD) isFollowingRef.current = followedId !== undefined;
   }
 
   return {
