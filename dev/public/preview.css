@@ -154,3 +154,25 @@ body {
     cursor: default;
   }
 }
+
+/* A phone selects no text on a long press. */
+#root {
+  user-select: none;
+}
+
+/* TextField draws its own focus outline. */
+#root :is(input, textarea) {
+  outline: none;
+  user-select: text;
+}
+
+/* A phone keeps a covered screen's layout. Without it, a list there loses its scroll position. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* react-native-web's Switch ignores thumbColor while it is on. */
+#root div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -49,10 +49,5 @@ export function preparePage(controlUrl: string): void {
   Linking.openSettings = async () => showToast('On a phone, this opens the system settings.');
   lockScrollingAfterLongPress();
   preventScrollOnFocus();
-  const style = document.createElement('style');
-  // TextField draws its own focus outline, and a phone selects no text on a long press.
-  style.textContent =
-    '#root :is(input, textarea) { outline: none; user-select: text } #root { user-select: none }';
-  document.head.append(style);
   mountDevControls(controlUrl);
 }
