@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Taps a button or a switch of the Player by its exact name. */
 export function tapControl(page: Page, name: string): Promise<void> {
@@ -11,8 +11,9 @@ export function getCurrentLine(page: Page): Locator {
   return page.locator('[aria-current="true"]');
 }
 
-export function openPlaybackOptions(page: Page): Promise<void> {
-  return page.getByRole('button', { name: /^Speed/ }).tap();
+export async function openPlaybackOptions(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Speed/ }).tap();
+  await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
 }
 
 /** Taps the backdrop above the open sheet. */

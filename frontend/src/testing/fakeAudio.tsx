@@ -4,7 +4,7 @@ import type { MediaPlayer, MediaStatus } from '@/services/media/mediaPlayer';
 const FAKE_DURATION_MS = 60_000;
 
 /** Its position moves only by a seek, or when a test changes `status`. */
-export interface FakeMediaPlayer extends MediaPlayer {
+interface FakeMediaPlayer extends MediaPlayer {
   uri: string;
   status: MediaStatus;
   rate: number;

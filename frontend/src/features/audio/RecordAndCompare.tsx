@@ -67,7 +67,11 @@ export function RecordAndCompare({
             isDisabled={isRecording}
             onPress={isOriginalPlaying ? stopOriginal : () => void playOriginal()}
           >
-            <ProgressBar label={t('audio.original')} progress={original?.progress ?? 0} />
+            <ProgressBar
+              key={String(isOriginalPlaying)}
+              label={t('audio.original')}
+              progress={original?.progress ?? 1}
+            />
           </TrackRow>
         )}
         {problem && <ProblemNotice problem={problem} />}

@@ -12,8 +12,9 @@ import { reportError } from '@/services/crashReporting';
 import { spacing } from '@/theme/metrics';
 
 import { type LineActions, LineRow } from './LineRow';
+import { isLineVisible } from './playbackRules';
 import type { PlayerController } from './playerController';
-import { containsIndex, useLineFollowing } from './useLineFollowing';
+import { useLineFollowing } from './useLineFollowing';
 import type { SegmentPages } from './useSegmentPages';
 
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
@@ -41,14 +42,8 @@ function LoadedLineList(props: LineListProps) {
     props;
   const { t } = useTranslation();
   const { store } = controller;
-  const {
-    listRef,
-    visibleRange,
-    scrollToCurrentLine,
-    handleTouchStart,
-    handleTouchEnd,
-    handleVisibleRange,
-  } = useLineFollowing(store);
+  const { listRef, scrollToCurrentLine, handleTouchStart, handleTouchEnd } =
+    useLineFollowing(store);
   const segmentCount = useStore(store, (state) => state.segmentCount);
   const indexes = useMemo(
     () => Array.from({ length: segmentCount }, (_, index) => index),
@@ -58,9 +53,7 @@ function LoadedLineList(props: LineListProps) {
   const isCurrentLineOutOfView = useStore(
     store,
     (state) =>
-      state.isPlaying &&
-      state.mode !== 'untimed' &&
-      !containsIndex(visibleRange, state.segmentIndex),
+      state.isPlaying && state.mode !== 'untimed' && !isLineVisible(state, state.segmentIndex),
   );
 
   const handleSelectSpan = useCallback(
@@ -91,14 +84,24 @@ function LoadedLineList(props: LineListProps) {
       if (viewableItems.length === 0) return;
       const visibleIndexes = viewableItems.map(({ item }) => item);
       const firstIndex = Math.min(...visibleIndexes);
-      handleVisibleRange({ firstIndex, lastIndex: Math.max(...visibleIndexes) });
+      store.setState({ visibleRange: { firstIndex, lastIndex: Math.max(...visibleIndexes) } });
       pages.loadSurroundingPages(firstIndex).catch(reportError);
     },
-    [handleVisibleRange, pages],
+    [store, pages],
   );
 
+  /** The shadow panel is taller than the controls, and would cover the line that it practises. */
+  function handleLayout() {
+    if (store.getState().isShadowing) scrollToCurrentLine();
+  }
+
   return (
-    <View style={styles.container} onTouchStart={handleTouchStart} onTouchEnd={handleTouchEnd}>
+    <View
+      style={styles.container}
+      onLayout={handleLayout}
+      onTouchStart={handleTouchStart}
+      onTouchEnd={handleTouchEnd}
+    >
       <FlashList
         ref={listRef}
         data={indexes}

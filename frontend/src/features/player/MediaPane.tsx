@@ -7,20 +7,26 @@ import { useStore } from 'zustand';
 import { Touchable } from '@/components/Touchable';
 import { useColors } from '@/theme/useTheme';
 
+import { clamp } from './playbackRules';
 import type { PlayerController } from './playerController';
 
 const ASPECT_RATIO = 16 / 9;
-/** Fractions of the window's height, which leave room for the lines on a short phone. */
-const MAX_HEIGHT_FRACTIONS = { normal: 0.26, shadowing: 0.18, enlarged: 0.52 };
+/** Fractions of the window's height. */
+const MAX_HEIGHT_FRACTION = 0.26;
+const ENLARGED_HEIGHT_FRACTION = 0.52;
+/** The height of the system bars, the header, the shadow panel and one line. */
+const SHADOWING_RESERVED_HEIGHT = 490;
 
-function usePaneStyle(size: keyof typeof MAX_HEIGHT_FRACTIONS) {
+function usePaneStyle(size: 'normal' | 'shadowing' | 'enlarged') {
   const colors = useColors();
   const { width, height } = useWindowDimensions();
-  const maxHeight = height * MAX_HEIGHT_FRACTIONS[size];
-  return {
-    height: Math.round(size === 'enlarged' ? maxHeight : Math.min(width / ASPECT_RATIO, maxHeight)),
-    backgroundColor: colors.mediaBackdrop,
+  const normalHeight = Math.min(width / ASPECT_RATIO, height * MAX_HEIGHT_FRACTION);
+  const heights = {
+    normal: normalHeight,
+    shadowing: clamp(height - SHADOWING_RESERVED_HEIGHT, 0, normalHeight),
+    enlarged: height * ENLARGED_HEIGHT_FRACTION,
   };
+  return { height: heights[size], backgroundColor: colors.mediaBackdrop };
 }
 
 export function VideoPane({ controller }: { controller: PlayerController }) {

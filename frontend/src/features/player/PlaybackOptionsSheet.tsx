@@ -77,7 +77,8 @@ function OptionSwitch({ title, subtitle, isOn, onChange }: OptionSwitchProps) {
       aria-label={title}
       value={isOn}
       onValueChange={onChange}
-      trackColor={{ false: colors.outline, true: colors.primary }}
+      trackColor={{ false: colors.outline, true: colors.accent }}
+      ios_backgroundColor={colors.outline}
       thumbColor={colors.onHero}
     />
   );

@@ -18,6 +18,7 @@ import { LineList } from './LineList';
 import { ImagePane, VideoPane } from './MediaPane';
 import { PlayerControls } from './PlayerControls';
 import { useUpdatePlayerPreferences } from './playerPreferences';
+import { ScreenWakeLock } from './ScreenWakeLock';
 import { ShadowPanel } from './ShadowPanel';
 import { hasVideo, useMediaFile } from './useMediaFile';
 import type { PlayerContent } from './usePlayerContent';
@@ -116,6 +117,7 @@ export function PlayerBody({
       )}
       {confirmationPanel}
       {sheets}
+      <ScreenWakeLock store={controller.store} />
     </>
   );
 }

@@ -12,15 +12,15 @@ import { findShadowClip } from './playbackRules';
 import type { PlayerController } from './playerController';
 import type { PlayerState } from './playerState';
 
-/** Speech reports neither a position nor a duration, so its bar shows only that it is playing. */
+/** Speech reports neither a position nor a duration. */
 function selectOriginal(state: PlayerState) {
   const { isPlaying, positionMs, rate } = state;
   const clip = findShadowClip(state);
-  if (!clip) return { isPlaying, progress: isPlaying ? 1 : 0 };
+  if (!clip) return { isPlaying, progress: 1 };
   const clipDurationMs = clip.endMs - clip.startMs;
   return {
     isPlaying,
-    progress: (positionMs - clip.startMs) / clipDurationMs,
+    progress: isPlaying ? (positionMs - clip.startMs) / clipDurationMs : 1,
     durationMs: clipDurationMs / rate,
   };
 }

@@ -62,6 +62,25 @@ export function locateResumePosition(state: PlayerState): PlaybackPosition {
   return { segmentIndex: isConsistent ? segmentIndex : indexAtTime, positionMs };
 }
 
+export function isLineVisible({ visibleRange }: PlayerState, segmentIndex: number): boolean {
+  if (!visibleRange) return true;
+  return segmentIndex >= visibleRange.firstIndex && segmentIndex <= visibleRange.lastIndex;
+}
+
+/** A learner who reads silently moves by scrolling alone, and resumes at the first visible line. */
+export function selectStoredPosition(state: PlayerState): PlaybackPosition {
+  const { mode, segmentIndex, positionMs, isPlaying, visibleRange } = state;
+  const isReading = mode !== 'timed' && !isPlaying && !isLineVisible(state, segmentIndex);
+  return isReading && visibleRange
+    ? locateLine(state, visibleRange.firstIndex)
+    : { segmentIndex, positionMs };
+}
+
+/** Also true for a line of subtitles that run longer than their media. */
+export function isPastFileEnd({ durationMs }: PlayerState, positionMs: number): boolean {
+  return durationMs > 0 && positionMs >= durationMs;
+}
+
 export function findLineClip(state: PlayerState, segmentIndex: number): TimeRange | null {
   const cue = state.cues[segmentIndex];
   return cue ? createClip(cue, state.subtitleOffsetMs) : null;
@@ -82,8 +101,8 @@ export function findStopTime(state: PlayerState): number {
 
 /** Returns the position from which Play starts the media. */
 export function locateMediaStart(state: PlayerState): PlaybackPosition {
-  const { segmentIndex, positionMs, durationMs } = state;
-  const isAtFileEnd = durationMs > 0 && positionMs >= durationMs;
+  const { segmentIndex, positionMs } = state;
+  const isAtFileEnd = isPastFileEnd(state, positionMs);
   if (!isAtFileEnd && positionMs < findStopTime(state)) return { segmentIndex, positionMs };
 
   const loopRange = findLoopRange(state);

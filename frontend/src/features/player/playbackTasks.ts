@@ -6,11 +6,12 @@ import {
   findShadowClip,
   findSpeechIndex,
   findStopTime,
+  isPastFileEnd,
   locateLine,
   locateMediaStart,
   locateProgress,
 } from './playbackRules';
-import type { PlayerState, PlayerStore } from './playerState';
+import type { PlayerStore } from './playerState';
 
 const SPOKEN_LINE_GAP_MS = 250;
 
@@ -49,11 +50,6 @@ export const speakContinuously: PlaybackTask = async (context, signal) => {
   }
   return 'stopped';
 };
-
-/** Subtitles can run longer than their media. */
-function isPastFileEnd({ durationMs }: PlayerState, positionMs: number): boolean {
-  return durationMs > 0 && positionMs >= durationMs;
-}
 
 export const playMediaContinuously: PlaybackTask = async ({ store }, signal) => {
   while (!signal.aborted) {

@@ -176,9 +176,19 @@ describe('media with timed lines', () => {
       isLooping: true,
       subtitleOffsetMs: 15_000,
     });
-    controller.playLine(2);
+    controller.seekToLine(2);
+    controller.togglePlayback();
     await jest.advanceTimersByTimeAsync(0);
     expect(getState().isPlaying).toBe(false);
+  });
+
+  it('speaks a tapped line that starts after the end of the file', async () => {
+    const { controller, spokenIndexes } = await createPlayer({
+      mode: 'timed',
+      subtitleOffsetMs: 15_000,
+    });
+    controller.playLine(2);
+    expect(spokenIndexes).toEqual([2]);
   });
 
   it('resumes at the stored line when no time is stored', async () => {

@@ -5,6 +5,7 @@ import type { MediaPlayer } from '@/services/media/mediaPlayer';
 
 import {
   advanceLoopMarks,
+  isPastFileEnd,
   locateLine,
   locateResumePosition,
   locateStep,
@@ -88,7 +89,10 @@ export function createPlayerController(dependencies: PlayerDependencies) {
     },
 
     playLine(segmentIndex: number) {
-      if (getState().mode !== 'untimed') return moveTo(locateLine(getState(), segmentIndex), true);
+      const state = getState();
+      const position = locateLine(state, segmentIndex);
+      if (state.mode !== 'untimed' && !isPastFileEnd(state, position.positionMs))
+        return moveTo(position, true);
       // The line has no position in the media, so speech reads it.
       setState({ segmentIndex });
       void runTask(speakCurrentLine);
@@ -137,7 +141,8 @@ export function createPlayerController(dependencies: PlayerDependencies) {
       setState(settings);
       const state = getState();
       state.media?.setRate(settings.rate);
-      if (isOffsetChanged && state.media) setState(locateTime(state, state.positionMs));
+      if (isOffsetChanged && state.media && !state.isLooping)
+        setState(locateTime(state, state.positionMs));
     },
 
     /** Rejects if the file cannot be played. */

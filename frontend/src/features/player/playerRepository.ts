@@ -16,7 +16,7 @@ export interface MaterialOverview {
   hasTranslations: boolean;
 }
 
-export interface ResumePosition {
+interface ResumePosition {
   segmentIndex: number;
   positionMs: number;
   /** 0 until the media has loaded. */

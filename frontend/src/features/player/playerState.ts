@@ -8,7 +8,13 @@ import type { MediaPlayer } from '@/services/media/mediaPlayer';
  * - `timed`: the media plays and its subtitles follow.
  * - `untimed`: the media has no lines, or a transcript without timing.
  */
-export type PlaybackMode = 'speech' | 'timed' | 'untimed';
+type PlaybackMode = 'speech' | 'timed' | 'untimed';
+
+/** Both indexes are inclusive. */
+interface IndexRange {
+  firstIndex: number;
+  lastIndex: number;
+}
 
 export interface PlayerState {
   mode: PlaybackMode;
@@ -36,6 +42,8 @@ export interface PlayerState {
   isShadowing: boolean;
   isListening: boolean;
   revealedIndexes: number[];
+  /** The lines on screen, or null before the list has been measured. */
+  visibleRange: IndexRange | null;
   /** Incremented to bring the current line into view, wherever the learner has scrolled. */
   scrollRequestCount: number;
 }
@@ -62,6 +70,7 @@ export function createPlayerStore(
     isShadowing: false,
     isListening: false,
     revealedIndexes: [],
+    visibleRange: null,
     scrollRequestCount: 0,
     ...initialState,
   }));

@@ -1,24 +1,16 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useServices } from '@/services/services';
 
+import { isLineVisible } from './playbackRules';
 import type { PlayerStore } from './playerState';
 
 /** Covers the momentum that follows a flick. */
 const IDLE_AFTER_TOUCH_MS = 2_000;
 /** Keeps the previous line in view above the current one. */
 const CURRENT_LINE_VIEW_POSITION = 0.3;
-
-interface IndexRange {
-  firstIndex: number;
-  lastIndex: number;
-}
-
-export function containsIndex(range: IndexRange | null, index: number): boolean {
-  return range === null || (index >= range.firstIndex && index <= range.lastIndex);
-}
 
 /**
  * Scrolls along with the current line, except while the learner touches the list or has scrolled
@@ -28,8 +20,6 @@ export function useLineFollowing(store: PlayerStore) {
   const { getNow } = useServices();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<number>>(null);
-  const visibleRangeRef = useRef<IndexRange | null>(null);
-  const [visibleRange, setVisibleRange] = useState<IndexRange | null>(null);
   const idleTimeRef = useRef(0);
 
   const scrollToCurrentLine = useCallback(() => {
@@ -37,7 +27,7 @@ export function useLineFollowing(store: PlayerStore) {
     void listRef.current?.scrollToIndex({
       index,
       viewPosition: CURRENT_LINE_VIEW_POSITION,
-      animated: !isMotionReduced && containsIndex(visibleRangeRef.current, index),
+      animated: !isMotionReduced && isLineVisible(store.getState(), index),
     });
   }, [store, isMotionReduced]);
 
@@ -49,7 +39,7 @@ export function useLineFollowing(store: PlayerStore) {
         const isFollowed =
           state.segmentIndex !== previousState.segmentIndex &&
           getNow() >= idleTimeRef.current &&
-          containsIndex(visibleRangeRef.current, previousState.segmentIndex);
+          isLineVisible(state, previousState.segmentIndex);
         if (isRequested || isFollowed) scrollToCurrentLine();
       }),
     [store, getNow, scrollToCurrentLine],
@@ -64,17 +54,5 @@ export function useLineFollowing(store: PlayerStore) {
     idleTimeRef.current = getNow() + IDLE_AFTER_TOUCH_MS;
   }, [getNow]);
 
-  const handleVisibleRange = useCallback((range: IndexRange) => {
-    visibleRangeRef.current = range;
-    setVisibleRange(range);
-  }, []);
-
-  return {
-    listRef,
-    visibleRange,
-    scrollToCurrentLine,
-    handleTouchStart,
-    handleTouchEnd,
-    handleVisibleRange,
-  };
+  return { listRef, scrollToCurrentLine, handleTouchStart, handleTouchEnd };
 }

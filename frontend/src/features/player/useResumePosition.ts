@@ -5,15 +5,17 @@ import { invalidateDatabaseQueries } from '@/database/queries';
 import { useRepository } from '@/features/directions/activeDirection';
 import { reportError } from '@/services/crashReporting';
 
+import { selectStoredPosition } from './playbackRules';
 import { createPlayerRepository } from './playerRepository';
 import type { PlayerState, PlayerStore } from './playerState';
 
 const SAVE_INTERVAL_MS = 5_000;
 
 /** Returns a value that changes whenever the position is worth a write. */
-function getSaveKey({ segmentIndex, positionMs, durationMs, isPlaying }: PlayerState): string {
-  const positionKey = isPlaying ? Math.floor(positionMs / SAVE_INTERVAL_MS) : positionMs;
-  return [segmentIndex, positionKey, durationMs].join();
+function getSaveKey(state: PlayerState): string {
+  const { segmentIndex, positionMs } = selectStoredPosition(state);
+  const positionKey = state.isPlaying ? Math.floor(positionMs / SAVE_INTERVAL_MS) : positionMs;
+  return [segmentIndex, positionKey, state.durationMs].join();
 }
 
 /** Stores the position as it changes, since the system can end the app without an unmount. */
@@ -23,7 +25,9 @@ export function useResumePosition(store: PlayerStore, materialId: string): void 
 
   useEffect(() => {
     function savePosition() {
-      return repository.saveResumePosition(materialId, store.getState()).catch(reportError);
+      const state = store.getState();
+      const position = { ...selectStoredPosition(state), durationMs: state.durationMs };
+      return repository.saveResumePosition(materialId, position).catch(reportError);
     }
 
     void savePosition();

@@ -18,7 +18,7 @@ const METERING_INTERVAL_MS = 80;
 /** expo-video resets the iOS audio session on a queue of its own, just after it pauses. */
 const SESSION_RESET_DELAY_MS = 150;
 
-export interface RecordingProgress {
+interface RecordingProgress {
   durationMs: number;
   /** In decibels relative to full scale, where the device measures it. */
   levelDb: number | undefined;
