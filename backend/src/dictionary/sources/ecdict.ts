@@ -120,7 +120,9 @@ function createChineseSenses(lines: TranslationLine[], englishSenses: Sense[]): 
 }
 
 function estimateScore({ bnc, frq, collins }: EcdictRow): number {
-  const corpusRanks = [Number(bnc), Number(frq)].filter((rank) => rank > 0);
+  const corpusRanks = [bnc, frq]
+    .map((rank) => Number(rank.replaceAll(',', '')))
+    .filter((rank) => rank > 0);
   const rank = corpusRanks.length > 0 ? Math.min(...corpusRanks) : COLLINS_RANKS[collins];
   return rank ? calculateScore(rank) : RARE_WORD_SCORE;
 }
@@ -182,6 +184,7 @@ export async function* readEcdict(
   const [wordNet, confirmedTerms] = await Promise.all([loadWordNet(), loadConfirmedTerms()]);
   const parser = parse({
     columns: validateHeader,
+    record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
     max_record_size: MAX_ROW_LENGTH,

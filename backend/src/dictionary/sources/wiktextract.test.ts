@@ -69,9 +69,9 @@ it('skips other languages', async () => {
 it.each([
   ['/data/de-en.jsonl.gz', 'en'],
   ['/data/fr-extract.jsonl.gz', 'fr'],
-  ['/data/raw-wiktextract-data.jsonl.gz', 'en'],
+  ['/data/kaikki.org-dictionary-German.jsonl.gz', 'en'],
   ['https://kaikki.org/jawiktionary/raw-wiktextract-data.jsonl.gz', 'ja'],
-  ['/data/words.jsonl', undefined],
+  ['/data/raw-wiktextract-data.jsonl.gz', undefined],
 ])('finds the edition of %s', (location, expectedCode) => {
   expect(findEditionCode(location)).toBe(expectedCode);
 });

@@ -46,17 +46,18 @@ const PARTS_OF_SPEECH: [RegExp, PartOfSpeech][] = [
 const REFERENCE_PATTERN =
   /^(?:\([^)]*\) )?(?:(?:alternative|apocopic|archaic|dated|nonstandard|obsolete|rare|superseded) (?:form|spelling)|(?:feminine|masculine)(?: singular| plural)?|plural|inflection|misspelling|(?:past|present) participle) of "?([\p{L}'-]+)(?:", |[^;:(]*[;:]?\s*)/iu;
 const INFINITIVE_PATTERN = /^(?:\([^)]*\) )?to /;
+const ENGLISH_EDITION_PATTERN =
+  /^kaikki\.org-dictionary-(?:English|Chinese|Japanese|Korean|Spanish|French|German)\./;
 const MAX_EXAMPLE_LENGTH = 160;
 
 /** A record does not say which edition it is from, so the names that kaikki.org uses must. */
 export function findEditionCode(location: string): string | undefined {
   const fileName = path.basename(location);
-  const urlEdition = /kaikki\.org\/([a-z]{2})wiktionary\//.exec(location)?.[1];
-  const isEnglishEdition = /^raw-wiktextract-data|kaikki\.org\/dictionary\/[A-Z]/;
-  if (isEnglishEdition.test(fileName) || isEnglishEdition.test(location)) return urlEdition ?? 'en';
-  const [, extractEdition, pairEdition] =
-    /^(?:([a-z]{2})-extract|[a-z]{2}-([a-z]{2}))\b/.exec(fileName) ?? [];
-  return urlEdition ?? extractEdition ?? pairEdition;
+  const match =
+    /kaikki\.org\/([a-z]{2})wiktionary\//.exec(location) ??
+    /^([a-z]{2})-extract\b/.exec(fileName) ??
+    /^[a-z]{2}-([a-z]{2})\b/.exec(fileName);
+  return match?.[1] ?? (ENGLISH_EDITION_PATTERN.test(fileName) ? 'en' : undefined);
 }
 
 export function findLanguages(code: unknown): Language[] {
