@@ -109,6 +109,10 @@ test('Play audio speaks the sentence of a text', async ({ page }) => {
 test.describe('a card from an audio material', () => {
   test.beforeEach(async ({ page }) => {
     await addAudioMaterial(page, 'The Island Bakery');
+    // The lines move when the upload notice goes.
+    await expect
+      .poll(() => executeSql(page, 'SELECT count(remote_key) FROM materials'))
+      .toEqual([[1]]);
     await saveSpan(page, SENTENCE, 'called', 'off');
     await advanceClock(page, DAY_MS);
     await startReview(page);

@@ -20,21 +20,25 @@ jest.mock('expo-notifications', () => ({
 const notifications = jest.mocked(Notifications);
 const REMINDER = { time: 1_800_000_000_000, title: 'Title', body: 'Body' };
 
+function createReminders() {
+  return createDeviceReminders(async () => Notifications);
+}
+
 afterEach(() => jest.clearAllMocks());
 
 it('creates the channel on Android only', async () => {
-  await createDeviceReminders().requestPermission('Reminders');
+  await createReminders().requestPermission('Reminders');
   expect(notifications.setNotificationChannelAsync.mock.calls).toEqual(
     Platform.OS === 'android' ? [['review-reminders', { name: 'Reminders', importance: 5 }]] : [],
   );
 });
 
 it('reports a refused permission', async () => {
-  expect(await createDeviceReminders().requestPermission('Reminders')).toBe(false);
+  expect(await createReminders().requestPermission('Reminders')).toBe(false);
 });
 
 it('schedules a reminder by date, in the channel', async () => {
-  await createDeviceReminders().replaceReminders([REMINDER], 'Reminders');
+  await createReminders().replaceReminders([REMINDER], 'Reminders');
   expect(notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     content: { title: 'Title', body: 'Body', sound: true },
     trigger: { type: 'date', date: 1_800_000_000_000, channelId: 'review-reminders' },
@@ -47,7 +51,7 @@ it('leaves nothing pending when a cancellation follows an unfinished replacement
   notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () => {
     pendingCount = 0;
   });
-  const reminders = createDeviceReminders();
+  const reminders = createReminders();
   await Promise.all([
     reminders.replaceReminders([REMINDER, REMINDER], 'Reminders'),
     reminders.cancelReminders(),
@@ -60,7 +64,7 @@ it('reports the tap that started the app, and clears it', async () => {
     {} as Notifications.NotificationResponse,
   );
   const onTap = jest.fn();
-  createDeviceReminders().subscribeToTaps(onTap);
+  createReminders().subscribeToTaps(onTap);
   await waitFor(() => expect(onTap).toHaveBeenCalledTimes(1));
   expect(notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
 });
@@ -68,6 +72,6 @@ it('reports the tap that started the app, and clears it', async () => {
 it('removes the listener if unsubscribed before the library has loaded', async () => {
   const remove = jest.fn();
   notifications.addNotificationResponseReceivedListener.mockReturnValueOnce({ remove });
-  createDeviceReminders().subscribeToTaps(jest.fn())();
+  createReminders().subscribeToTaps(jest.fn())();
   await waitFor(() => expect(remove).toHaveBeenCalledTimes(1));
 });

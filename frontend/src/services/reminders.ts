@@ -25,71 +25,72 @@ export interface Reminders {
   subscribeToTaps: (onTap: () => void) => () => void;
 }
 
-/** Loaded on first use, because importing the library registers a push token listener. */
-function loadNotifications() {
+/** Called on first use, because importing the library registers a push token listener. */
+function importNotifications() {
   return import('expo-notifications');
 }
 
-async function saveChannel(name: string): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  const { AndroidImportance, setNotificationChannelAsync } = await loadNotifications();
-  await setNotificationChannelAsync(CHANNEL_ID, { name, importance: AndroidImportance.DEFAULT });
-}
-
-async function hasPermission(): Promise<boolean> {
-  const { getPermissionsAsync } = await loadNotifications();
-  return (await getPermissionsAsync()).granted;
-}
-
-async function requestPermission(channelName: string): Promise<boolean> {
-  // Android 13 shows the prompt only once the app has a channel.
-  await saveChannel(channelName);
-  const { requestPermissionsAsync } = await loadNotifications();
-  return (await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).granted;
-}
-
-async function replaceReminders(reminders: Reminder[], channelName: string): Promise<void> {
-  const notifications = await loadNotifications();
-  await saveChannel(channelName);
-  await notifications.cancelAllScheduledNotificationsAsync();
-  for (const { time, title, body } of reminders) {
-    await notifications.scheduleNotificationAsync({
-      content: { title, body, sound: true },
-      trigger: {
-        type: notifications.SchedulableTriggerInputTypes.DATE,
-        date: time,
-        channelId: CHANNEL_ID,
-      },
-    });
-  }
-}
-
-async function cancelReminders(): Promise<void> {
-  const notifications = await loadNotifications();
-  await notifications.cancelAllScheduledNotificationsAsync();
-  await notifications.dismissAllNotificationsAsync();
-}
-
-async function addTapListener(onTap: () => void) {
-  const notifications = await loadNotifications();
-  function handleTap() {
-    // The library keeps the last response, which a later subscriber would take for a new tap.
-    notifications.clearLastNotificationResponse();
-    onTap();
-  }
-
-  if (notifications.getLastNotificationResponse()) handleTap();
-  return notifications.addNotificationResponseReceivedListener(handleTap);
-}
-
-function subscribeToTaps(onTap: () => void): () => void {
-  const subscriptionPromise = addTapListener(onTap).catch(reportError);
-  return () => void subscriptionPromise.then((subscription) => subscription?.remove());
-}
-
-export function createDeviceReminders(): Reminders {
+export function createDeviceReminders(loadNotifications = importNotifications): Reminders {
   // A replacement is many native calls, and two that interleave would leave duplicates.
   const runExclusively = pLimit(1);
+
+  async function saveChannel(name: string): Promise<void> {
+    if (Platform.OS !== 'android') return;
+    const { AndroidImportance, setNotificationChannelAsync } = await loadNotifications();
+    await setNotificationChannelAsync(CHANNEL_ID, { name, importance: AndroidImportance.DEFAULT });
+  }
+
+  async function hasPermission(): Promise<boolean> {
+    const { getPermissionsAsync } = await loadNotifications();
+    return (await getPermissionsAsync()).granted;
+  }
+
+  async function requestPermission(channelName: string): Promise<boolean> {
+    // Android 13 shows the prompt only once the app has a channel.
+    await saveChannel(channelName);
+    const { requestPermissionsAsync } = await loadNotifications();
+    return (await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).granted;
+  }
+
+  async function replaceReminders(reminders: Reminder[], channelName: string): Promise<void> {
+    const notifications = await loadNotifications();
+    await saveChannel(channelName);
+    await notifications.cancelAllScheduledNotificationsAsync();
+    for (const { time, title, body } of reminders) {
+      await notifications.scheduleNotificationAsync({
+        content: { title, body, sound: true },
+        trigger: {
+          type: notifications.SchedulableTriggerInputTypes.DATE,
+          date: time,
+          channelId: CHANNEL_ID,
+        },
+      });
+    }
+  }
+
+  async function cancelReminders(): Promise<void> {
+    const notifications = await loadNotifications();
+    await notifications.cancelAllScheduledNotificationsAsync();
+    await notifications.dismissAllNotificationsAsync();
+  }
+
+  async function addTapListener(onTap: () => void) {
+    const notifications = await loadNotifications();
+    function handleTap() {
+      // The library keeps the last response, which a later subscriber would take for a new tap.
+      notifications.clearLastNotificationResponse();
+      onTap();
+    }
+
+    if (notifications.getLastNotificationResponse()) handleTap();
+    return notifications.addNotificationResponseReceivedListener(handleTap);
+  }
+
+  function subscribeToTaps(onTap: () => void): () => void {
+    const subscriptionPromise = addTapListener(onTap).catch(reportError);
+    return () => void subscriptionPromise.then((subscription) => subscription?.remove());
+  }
+
   return {
     hasPermission,
     requestPermission,

@@ -32,12 +32,14 @@ export function createReviewRepository(scope: DirectionScope) {
 
   /** One query a kind, so that the priority index returns the rows already in order. */
   async function listDueItemIds(): Promise<string[]> {
+    // The unary plus keeps SQLite off the due time index, with which it would sort every due item.
+    const isDue = lte(sql`+${items.dueAt}`, getNow());
     const itemIds: string[] = [];
     for (const kind of KINDS_IN_REVIEW_ORDER) {
       const rows = await database
         .select({ id: items.id })
         .from(items)
-        .where(and(isInDirection, eq(items.kind, kind), lte(items.dueAt, getNow())))
+        .where(and(isInDirection, eq(items.kind, kind), isDue))
         .orderBy(desc(items.priority), items.dueAt)
         .limit(MAX_SESSION_SIZE - itemIds.length);
       itemIds.push(...rows.map(({ id }) => id));

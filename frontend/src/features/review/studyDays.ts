@@ -1,4 +1,4 @@
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, notExists, sql } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/accountDatabase';
 import { studyPeriods } from '@/database/schema/reviewEvents';
@@ -7,7 +7,9 @@ import type { DirectionScope } from '@/database/scope';
 import { getDayStart } from './calendarDays';
 
 const STUDY_PERIOD_MS = 15 * 60_000;
-const STREAK_PAGE_DAY_COUNT = 120;
+const STREAK_PAGE_DAY_COUNT = 200;
+const DAY_START = sql<number>`day.value ->> 0`;
+const DAY_END = sql<number>`day.value ->> 1`;
 
 export interface StudyDay {
   startsAt: number;
@@ -28,45 +30,55 @@ export async function recordAnswer(
     });
 }
 
+/** Returns a table `day` of local calendar days, from the one that contains `firstTime`. */
+function createDayTable(firstTime: number, dayCount: number) {
+  const dayStarts = Array.from({ length: dayCount + 1 }, (_, index) =>
+    getDayStart(firstTime, index),
+  );
+  const dayRanges = dayStarts.slice(1).map((dayEnd, index) => [dayStarts[index], dayEnd]);
+  return sql`json_each(${JSON.stringify(dayRanges)}) AS day`;
+}
+
+function matchPeriodsOfDay(directionId: string) {
+  const { startsAt } = studyPeriods;
+  return and(
+    eq(studyPeriods.directionId, directionId),
+    gte(startsAt, DAY_START),
+    lt(startsAt, DAY_END),
+  );
+}
+
 /** Returns `dayCount` calendar days of the phone's time zone, from the one that contains `firstTime`. */
 export async function listStudyDays(
   { database, direction }: DirectionScope,
   firstTime: number,
   dayCount: number,
 ): Promise<StudyDay[]> {
-  const dayRanges = Array.from({ length: dayCount }, (_, index) => [
-    getDayStart(firstTime, index),
-    getDayStart(firstTime, index + 1),
-  ]);
   const answerCountOfDay = database
     .select({ answerCount: sql`total(${studyPeriods.answerCount})` })
     .from(studyPeriods)
-    .where(
-      and(
-        eq(studyPeriods.directionId, direction.id),
-        gte(studyPeriods.startsAt, sql`day.value ->> 0`),
-        lt(studyPeriods.startsAt, sql`day.value ->> 1`),
-      ),
-    );
+    .where(matchPeriodsOfDay(direction.id));
   return database
-    .select({
-      startsAt: sql<number>`day.value ->> 0`,
-      answerCount: sql<number>`${answerCountOfDay}`,
-    })
-    .from(sql`json_each(${JSON.stringify(dayRanges)}) AS day`)
+    .select({ startsAt: DAY_START, answerCount: sql<number>`${answerCountOfDay}` })
+    .from(createDayTable(firstTime, dayCount))
     .orderBy(sql`day.key`);
 }
 
 /** Counts the consecutive study days up to today. Today cannot break the streak before it ends. */
 export async function readStreak(scope: DirectionScope): Promise<number> {
-  const today = getDayStart(scope.getNow());
-  let streak = 0;
-  for (let pageNumber = 1; ; pageNumber += 1) {
-    const firstDay = getDayStart(today, 1 - pageNumber * STREAK_PAGE_DAY_COUNT);
-    const days = await listStudyDays(scope, firstDay, STREAK_PAGE_DAY_COUNT);
-    for (const day of days.reverse()) {
-      if (day.answerCount > 0) streak += 1;
-      else if (day.startsAt !== today) return streak;
-    }
+  const { database, direction } = scope;
+  const now = scope.getNow();
+  const [today] = await listStudyDays(scope, now, 1);
+  const todayCount = today?.answerCount ? 1 : 0;
+  const periodsOfDay = database.select().from(studyPeriods).where(matchPeriodsOfDay(direction.id));
+
+  for (let firstDaysAgo = STREAK_PAGE_DAY_COUNT; ; firstDaysAgo += STREAK_PAGE_DAY_COUNT) {
+    const [lastMissedDay] = await database
+      .select({ index: sql<number>`day.key` })
+      .from(createDayTable(getDayStart(now, -firstDaysAgo), STREAK_PAGE_DAY_COUNT))
+      .where(notExists(periodsOfDay))
+      .orderBy(sql`day.key DESC`)
+      .limit(1);
+    if (lastMissedDay) return todayCount + firstDaysAgo - lastMissedDay.index - 1;
   }
 }

@@ -1,8 +1,12 @@
+import { useEffect } from 'react';
+
 import { useDatabaseQuery } from '@/database/queries';
-import { useRepository } from '@/features/directions/activeDirection';
+import { useDirectionScope, useRepository } from '@/features/directions/activeDirection';
+import { reportError } from '@/services/crashReporting';
 import { useServices } from '@/services/services';
 
 import { createDueRepository } from './dueRepository';
+import { refreshPriorities } from './refreshPriorities';
 
 /** How often a query that depends on the clock or the time zone is read again. */
 export const CLOCK_REFRESH_INTERVAL_MS = 60_000;
@@ -20,6 +24,12 @@ export function useDueSummary() {
   });
 }
 
+/** Also refreshes priorities as items fall due, so that a session or the bank seldom waits for it. */
 export function useDueCount(): number {
-  return useDueSummary().data?.dueCount ?? 0;
+  const scope = useDirectionScope();
+  const dueCount = useDueSummary().data?.dueCount ?? 0;
+  useEffect(() => {
+    if (dueCount > 0) refreshPriorities(scope).catch(reportError);
+  }, [scope, dueCount]);
+  return dueCount;
 }
