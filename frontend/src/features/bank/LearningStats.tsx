@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { StatRow, StatTile } from '@/features/progress/StatTile';
+import { StatRow, StatTile } from '@/components/StatTile';
 import { formatNumber } from '@/i18n/format';
 
 import { formatDueDay } from './formatDueDay';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/QueryView';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { StatRow, StatTile } from '@/components/StatTile';
 import { formatNumber } from '@/i18n/format';
 
 import { IntervalChart } from './IntervalChart';
 import { ScoreChart } from './ScoreChart';
-import { StatRow, StatTile } from './StatTile';
 import { StudyCalendar } from './StudyCalendar';
 import { useProgressTotals } from './useProgressTotals';
 

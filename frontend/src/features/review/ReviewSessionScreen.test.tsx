@@ -15,7 +15,8 @@ beforeEach(async () => {
   phraseId = await addItem(scope, 'The trip was [called off] today.', { meaning: '取消' });
   await addItem(scope, 'We took the [ferry] home.');
   await renderSignedInApp(scope);
-  await pressControl(/^Review/);
+  // A tab's role differs between the platforms.
+  fireEvent.press(await screen.findByLabelText(/^Review/));
   await pressControl('Start review');
   await screen.findByText('取消');
 });

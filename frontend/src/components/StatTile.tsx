@@ -1,10 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { type Tone, TONES } from '@/theme/colors';
 import { radius, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useTheme';
+
+import { AppText } from './AppText';
 
 export function StatTile({ tone, value, label }: { tone: Tone; value: string; label: string }) {
   const colors = useColors();
