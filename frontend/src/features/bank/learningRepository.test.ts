@@ -1,23 +1,15 @@
-import { materials, segments } from '@/database/schema/materials';
+import { materials } from '@/database/schema/materials';
 import { reviewEvents } from '@/database/schema/reviewEvents';
 import { createTestScope, TEST_START_TIME } from '@/testing/testScope';
 
 import { createLearningRepository } from './learningRepository';
+import { insertMaterial } from './testing/insertMaterial';
 import { saveMarkedSpan } from './testing/spans';
 
 async function saveFromMaterial() {
   const scope = await createTestScope();
-  const { database, direction } = scope;
-  await database.insert(materials).values({
-    id: 'material',
-    directionId: direction.id,
-    type: 'text',
-    title: 'Island',
-    createdAt: 0,
-  });
-  await database
-    .insert(segments)
-    .values({ id: 'segment', materialId: 'material', index: 0, text: 'The ferry left.' });
+  const { database } = scope;
+  await insertMaterial(scope, 'The ferry left.');
   const { itemId } = await saveMarkedSpan(scope, 'The [ferry] left.', { segmentId: 'segment' });
   return {
     database,

@@ -1,8 +1,8 @@
 import { contexts, items } from '@/database/schema/items';
-import { materials, segments } from '@/database/schema/materials';
 import { addTestDirection, createTestScope, type TestScope } from '@/testing/testScope';
 
 import { createItemRepository } from './itemRepository';
+import { insertMaterial } from './testing/insertMaterial';
 import { parseSpan, saveMarkedSpan } from './testing/spans';
 
 async function listSurfaces({ database }: TestScope): Promise<string[]> {
@@ -83,17 +83,8 @@ describe('saveItem', () => {
 
   it('links the context to the material of its line', async () => {
     const scope = await createTestScope();
-    const { database, direction } = scope;
-    await database.insert(materials).values({
-      id: 'material',
-      directionId: direction.id,
-      type: 'text',
-      title: 'Ferry',
-      createdAt: 0,
-    });
-    await database
-      .insert(segments)
-      .values({ id: 'segment', materialId: 'material', index: 0, text: 'The ferry left.' });
+    const { database } = scope;
+    await insertMaterial(scope, 'The ferry left.');
     await saveMarkedSpan(scope, 'The [ferry] left.', { segmentId: 'segment' });
     expect(await database.select().from(contexts)).toMatchObject([
       { materialId: 'material', segmentId: 'segment' },
