@@ -4,7 +4,7 @@ import type { Language } from '@phrasefinch/contract/languages';
 import { dictionaries } from './schema';
 import type { Database, PooledDatabase } from '../database/connection';
 
-export interface MatchQuery {
+interface MatchQuery {
   lang: Language;
   glossLangs: Language[];
   keys: string[];

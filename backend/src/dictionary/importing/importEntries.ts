@@ -14,7 +14,7 @@ const BATCH_ROW_COUNT = 10_000;
 /** A form that more headwords list is a table heading or an auxiliary, such as "haben". */
 const MAX_HEADWORDS_PER_FORM = 25;
 
-export interface ImportedDictionary {
+interface ImportedDictionary {
   id: number;
   source: DictionarySourceId;
   lang: Language;

@@ -9,7 +9,7 @@ import {
   RARE_WORD_SCORE,
 } from '../scores';
 
-export interface CedictRecord {
+interface CedictRecord {
   traditional: string;
   simplified: string;
   pinyin: string;
