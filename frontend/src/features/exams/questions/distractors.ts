@@ -16,8 +16,8 @@ const VERB_GLOSS = /^to /;
 /** Each is added to a candidate's rank, beside a random amount of up to 1. */
 const PENALTIES = {
   length: 2,
-  ending: 2,
-  wordClass: 2,
+  form: 2,
+  reuse: 1,
   letterCase: 4,
   agreement: 4,
   inSentence: 8,
@@ -35,6 +35,8 @@ export interface DistractorRequest {
   distractorCount: number;
   /** In order of preference. A pool is read only if those before it have too few candidates. */
   pools: (() => Term[])[];
+  /** The options of the exam's earlier questions, in lower case. */
+  usedOptions: ReadonlySet<string>;
   language: Language;
   random: Random;
 }
@@ -78,21 +80,25 @@ function measureEndingSimilarity(first: string, second: string): number {
   return length / ENDING_LENGTH;
 }
 
-/** Returns a penalty for each way in which a learner could dismiss `candidate` without knowing it. */
-function calculatePenalty(candidate: Term, { answer, cue, language }: DistractorRequest): number {
+/** Sums a penalty for each way in which a learner could dismiss `candidate` without knowing it. */
+function calculatePenalty(candidate: Term, request: DistractorRequest): number {
+  const { answer, cue, usedOptions, language } = request;
   const text = getOptionText(candidate, cue);
   const answerText = getOptionText(answer, cue);
   const { sentence, ranges } = answer.subject;
   const differsBy = (readTrait: (term: Term) => unknown) =>
     Number(readTrait(candidate) !== readTrait(answer));
-  const endingSimilarity = measureEndingSimilarity(candidate.key, answer.key);
-  const wordClassDifference = differsBy(({ subject }) => VERB_GLOSS.test(subject.meaning ?? ''));
+  const formDifference =
+    1 -
+    measureEndingSimilarity(candidate.key, answer.key) +
+    differsBy(({ subject }) => VERB_GLOSS.test(subject.meaning ?? '')) +
+    differsBy(({ isMarkedAsNoun }) => isMarkedAsNoun) / 2;
   const mustAgree = cue !== 'surface' && AGREEING_WORD.test(sentence.slice(0, ranges[0]?.start));
   return (
     (PENALTIES.length * Math.abs(text.length - answerText.length)) / answerText.length +
     // With only the sentence to go by, a word of the answer's form might fit the blank too.
-    PENALTIES.ending * (cue === 'sentence' ? endingSimilarity : 1 - endingSimilarity) +
-    PENALTIES.wordClass * (cue === 'sentence' ? 0 : wordClassDifference) +
+    PENALTIES.form * (cue === 'sentence' ? -formDifference : formDifference) +
+    PENALTIES.reuse * Number(usedOptions.has(text.toLowerCase())) +
     PENALTIES.letterCase * differsBy((term) => getLetterCase(getOptionText(term, cue))) +
     PENALTIES.agreement * (mustAgree ? differsBy(({ key }) => INITIAL_VOWEL.test(key)) : 0) +
     PENALTIES.inSentence * Number(isSurfaceVisible(sentence, candidate.text, language))

@@ -30,6 +30,7 @@ const STOP_WORD_LIST_NAMES = {
   'zh-Hans': 'zh',
   'zh-Hant': 'zh',
 } as const;
+const KANJI_OR_KATAKANA = /[々㐀-鿿ァ-ヺ]/;
 const PUNCTUATION = /[^\p{L}\p{M}\s'’-]/u;
 
 const stopWordSets = new Map<Language, Set<string>>();
@@ -39,6 +40,13 @@ function isContentWord({ text }: Token, language: Language): boolean {
     stopWordSets.get(language) ?? new Set(stopWordLists[STOP_WORD_LIST_NAMES[language]]);
   stopWordSets.set(language, stopWords);
   return CONTENT_WORD_PATTERNS[language].test(text) && !stopWords.has(text.toLowerCase());
+}
+
+/** In Japanese, 実験 is only part of the word 実験室. */
+function isPartOfCompound({ start, end }: Token, sentence: string, language: Language): boolean {
+  return (
+    language === 'ja' && KANJI_OR_KATAKANA.test(sentence.charAt(start - 1) + sentence.charAt(end))
+  );
 }
 
 function createSubject({ sentence, segmentId }: TokenizedLine, ranges: TextRange[]): Subject {
@@ -60,6 +68,7 @@ export function listContentWords(lines: TokenizedLine[], language: Language): Su
   return lines.flatMap((line) =>
     line.tokens
       .filter((token) => isContentWord(token, language))
+      .filter((token) => !isPartOfCompound(token, line.sentence, language))
       .map(({ start, end }) => createSubject(line, [{ start, end }])),
   );
 }

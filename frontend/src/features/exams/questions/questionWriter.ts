@@ -23,6 +23,7 @@ interface QuestionContent {
 export function createQuestionWriter(source: QuestionSource, random: Random) {
   const { language, lines } = source;
   const itemTerms = source.items.map((item) => createTerm(item, language));
+  const usedOptions = new Set<string>();
   const itemKeys = new Set(itemTerms.map(({ key }) => key));
 
   /** An item's text is left out, since only the item's own term knows its meaning and reading. */
@@ -50,6 +51,7 @@ export function createQuestionWriter(source: QuestionSource, random: Random) {
     const { itemId, meaning, sentence, ranges, segmentId } = subject;
     const { type, prompt, hint = null, explanation = null, answerOption, distractors } = content;
     const options = shuffleValues([answerOption, ...distractors], random);
+    for (const option of options) usedOptions.add(option.toLowerCase());
     return {
       type,
       prompt,
@@ -79,6 +81,7 @@ export function createQuestionWriter(source: QuestionSource, random: Random) {
       cue: stem.cue,
       distractorCount,
       pools: listPools(term, form),
+      usedOptions,
       language,
       random,
     });

@@ -6,8 +6,10 @@ import { GAP_SEPARATOR } from '@/text/ranges';
 import { getMidSentenceSurface } from './letterCase';
 import type { Subject } from './types';
 
-/** In order of precedence: a word with one kanji among its kana looks like a kanji word. */
+/** The first pattern that matches names the script. */
 const SCRIPTS = Object.entries({
+  digits: /\p{Nd}/u,
+  hanWithHiragana: /[々㐀-鿿][ぁ-ゖ]|[ぁ-ゖ][㐀-鿿]/,
   han: /[々㐀-鿿]/,
   katakana: /[ァ-ヺｦ-ﾝ]/,
   hiragana: /[ぁ-ゖ]/,
@@ -22,6 +24,9 @@ const KATAKANA = /[ァ-ヶ]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 const JAPANESE_ENDING = /[ぁ-ゖ]+$/;
 const MAX_ENDING_LENGTH = 2;
+const ARTICLE =
+  /(?:^|\s)(?:(?:the|an?|my|your|his|their|our|el|la|los|las|una?|del|al|sus?|les?|une|des|du) |l['’])$/i;
+const JAPANESE_CASE_PARTICLE = /^[がをはのにへ]/;
 
 /** A subject with the folded forms by which options are compared. */
 export interface Term {
@@ -34,6 +39,8 @@ export interface Term {
   senseKeys: string[];
   /** The reading, and the spelling, which is the reading of a word in kana or Hangul. */
   soundKeys: string[];
+  /** Whether an article or a particle in its sentence marks it as a noun. */
+  isMarkedAsNoun: boolean;
 }
 
 export function getScript(text: string): string {
@@ -62,6 +69,13 @@ function createSoundKey(text: string): string {
     );
 }
 
+function isMarkedAsNoun({ sentence, ranges: [range] }: Subject): boolean {
+  return (
+    ARTICLE.test(sentence.slice(0, range?.start)) ||
+    JAPANESE_CASE_PARTICLE.test(sentence.slice(range?.end))
+  );
+}
+
 export function createTerm(subject: Subject, language: Language): Term {
   const { surface, lemma, reading, meaning } = subject;
   // Options take the answer's letter case, so even German surfaces must differ by more than that.
@@ -75,6 +89,7 @@ export function createTerm(subject: Subject, language: Language): Term {
     formKeys: lemma ? [key, createKey(lemma)] : [key],
     senseKeys: meaning ? createSenseKeys(meaning) : [],
     soundKeys: (reading ? [key, reading] : [key]).map(createSoundKey),
+    isMarkedAsNoun: isMarkedAsNoun(subject),
   };
 }
 
