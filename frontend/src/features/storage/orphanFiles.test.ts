@@ -1,3 +1,5 @@
+import { writePreference } from '@/database/preferences';
+import { RESTORE_SNAPSHOT } from '@/features/backup/backupPreferences';
 import { createFakeFileStore } from '@/testing/fakeFileStore';
 import { importTestVideo } from '@/testing/testMedia';
 import { addTestDirection, createTestScope, TEST_ACCOUNT_ID } from '@/testing/testScope';
@@ -22,6 +24,20 @@ describe('deleteOrphanFiles', () => {
     const activeScope = await addTestDirection(scope, { baseLang: 'en', targetLang: 'ja' });
     await deleteOrphanFiles(activeScope, fileStore);
     expect(fileStore.listPaths()).toHaveLength(2);
+  });
+
+  it('keeps a file that undoing a restore would need', async () => {
+    const scope = await createTestScope();
+    const fileStore = createFakeFileStore();
+    const mediaPath = `accounts/${TEST_ACCOUNT_ID}/media/replaced.mp3`;
+    await fileStore.appendText(mediaPath, 'audio');
+    await writePreference(scope.database, RESTORE_SNAPSHOT, {
+      path: 'snapshot',
+      createdAt: 0,
+      mediaPaths: [mediaPath],
+    });
+    await deleteOrphanFiles(scope, fileStore);
+    expect(fileStore.listPaths()).toEqual([mediaPath]);
   });
 
   it("keeps another account's files", async () => {

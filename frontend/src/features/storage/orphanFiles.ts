@@ -1,7 +1,7 @@
 import type { AccountScope } from '@/database/scope';
 import type { FileStore } from '@/services/fileStore';
 
-import { getMediaDirectory, getThumbnailDirectory, getThumbnailPath } from './accountFiles';
+import { getMediaDirectory, getThumbnailDirectory } from './accountFiles';
 import { createStorageRepository } from './storageRepository';
 
 const uncommittedPaths = new Set<string>();
@@ -35,9 +35,6 @@ export async function deleteOrphanFiles(scope: AccountScope, fileStore: FileStor
     ...(await fileStore.listFiles(getMediaDirectory(accountId))),
     ...(await fileStore.listFiles(getThumbnailDirectory(accountId))),
   ].filter(({ path }) => !uncommittedPaths.has(path));
-  const mediaMaterials = await createStorageRepository(scope).listMediaMaterials();
-  const usedPaths = new Set(
-    mediaMaterials.flatMap(({ id, localUri }) => [localUri, getThumbnailPath(accountId, id)]),
-  );
+  const usedPaths = new Set(await createStorageRepository(scope).listUsedPaths());
   for (const { path } of files) if (!usedPaths.has(path)) await fileStore.deleteFile(path);
 }

@@ -1,7 +1,11 @@
 import { and, desc, eq, inArray, isNotNull, notInArray, type SQL, sql } from 'drizzle-orm';
 
+import { readPreference } from '@/database/preferences';
 import { type Material, materials, pendingMediaDeletions } from '@/database/schema/materials';
 import type { AccountScope } from '@/database/scope';
+import { RESTORE_SNAPSHOT } from '@/features/backup/backupPreferences';
+
+import { getThumbnailPath } from './accountFiles';
 
 export const MEDIA_TYPES: Material['type'][] = ['audio', 'video', 'image'];
 
@@ -14,7 +18,7 @@ function createCondition(selector: MaterialSelector): SQL {
 }
 
 /** Storage belongs to the account, so these queries span its directions. */
-export function createStorageRepository({ database }: AccountScope) {
+export function createStorageRepository({ accountId, database }: AccountScope) {
   const hasRemoteKey = isNotNull(materials.remoteKey);
 
   /** Largest first. */
@@ -24,6 +28,21 @@ export function createStorageRepository({ database }: AccountScope) {
       .from(materials)
       .where(and(inArray(materials.type, MEDIA_TYPES), selector && createCondition(selector)))
       .orderBy(desc(materials.sizeBytes), materials.id);
+  }
+
+  /** One transaction, because a restore moves paths between the materials and its snapshot. */
+  function listUsedPaths(): Promise<string[]> {
+    return database.runTransaction(async (transaction) => {
+      const rows = await transaction
+        .select({ id: materials.id, localUri: materials.localUri })
+        .from(materials);
+      const snapshot = await readPreference(transaction, RESTORE_SNAPSHOT);
+      return [
+        ...rows.flatMap(({ localUri }) => localUri ?? []),
+        ...rows.map(({ id }) => getThumbnailPath(accountId, id)),
+        ...(snapshot?.mediaPaths ?? []),
+      ];
+    });
   }
 
   /** Returns false if the material no longer exists. */
@@ -76,6 +95,7 @@ export function createStorageRepository({ database }: AccountScope) {
 
   return {
     listMediaMaterials,
+    listUsedPaths,
     updateLocation,
     addPendingDeletion,
     addPendingDeletions,
