@@ -4,11 +4,9 @@ import type { Speech, SpeechResult } from '@/services/speech';
 
 export interface FakeSpeech extends Speech {
   utterances: { text: string; language: Language; rate: number }[];
-  /** Ends the utterance in progress, when `isManual` is set. */
-  finishUtterance: () => void;
 }
 
-/** Every utterance ends at once with `result`, unless `isManual` is set. */
+/** Every utterance ends at once with `result`, or with `isManual` lasts until it is stopped. */
 export function createFakeSpeech(
   options: { isManual?: boolean; result?: SpeechResult } = {},
 ): FakeSpeech {
@@ -25,6 +23,5 @@ export function createFakeSpeech(
       });
     },
     stopSpeaking: async () => endUtterance?.('stopped'),
-    finishUtterance: () => endUtterance?.(result),
   };
 }

@@ -75,7 +75,6 @@ export function PlayerBody({
     <>
       {hasVideo(content) && <VideoPane controller={controller} />}
       {imageUri !== null && <ImagePane uri={imageUri} />}
-      <MediaNotice material={material} />
       {hasMediaFailed && (
         <View style={styles.notice}>
           <Notice tone="danger" message={t('player.mediaFailed')} />
@@ -95,6 +94,8 @@ export function PlayerBody({
           <MissingLinesPrompt material={material} />
         )}
       </View>
+      {/* Above the list, the end of an upload would move the words under a selecting finger. */}
+      <MediaNotice material={material} />
       {hasLines && !isSavingHintDismissed && !isShadowing && (
         <View style={styles.notice}>
           <Notice
