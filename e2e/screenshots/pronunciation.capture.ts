@@ -6,7 +6,7 @@ const MAPS = [
   { name: 'japanese', targetName: '日本語', tabName: 'Hiragana', soundName: 'つ tsu' },
   { name: 'english', targetName: 'English', tabName: 'Consonants', soundName: 'θ three' },
   { name: 'mandarin', targetName: '繁體中文', tabName: 'Finals', soundName: 'ang ㄤ' },
-  { name: 'korean', targetName: '한국어', tabName: 'Endings', soundName: 'ㄷ t' },
+  { name: 'korean', targetName: '한국어', tabName: 'Finals', soundName: 'ㄷ t' },
 ];
 
 for (const { name, targetName, tabName, soundName } of MAPS) {

@@ -20,5 +20,5 @@ it('speaks the example of a tapped phoneme', async () => {
 
 it('shows the hint of a tapped phoneme', async () => {
   await tapSound('aɪ night');
-  expect(await screen.findByText('Glide from a into ɪ in one syllable.')).toBeOnTheScreen();
+  expect(await screen.findByText('Glide from “a” into “ɪ” in one syllable.')).toBeOnTheScreen();
 });

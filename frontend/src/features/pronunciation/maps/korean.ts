@@ -4,7 +4,7 @@ import { createHint, createSection, type SoundTab } from '../soundMap';
 export function createKoreanTabs(): SoundTab[] {
   return [
     {
-      id: 'consonants',
+      id: 'initials',
       sections: [
         createSection('plainConsonants', [
           ['ㄱ', 'g, k', ['velarStop', 'lax'], '개', 'dog', '가'],
@@ -64,7 +64,7 @@ export function createKoreanTabs(): SoundTab[] {
       ],
     },
     {
-      id: 'finalConsonants',
+      id: 'finals',
       note: 'finalLinking',
       sections: [
         createSection('finalSounds', [

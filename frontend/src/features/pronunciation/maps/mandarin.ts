@@ -87,8 +87,8 @@ export function createMandarinTabs(language: ChineseLanguage): SoundTab[] {
           ['eng', 'ㄥ', [createHint('endsInNg', 'e')], 'fēng', 'wind', '風', '风'],
           ['ong', 'ㄨㄥ', [createHint('endsInNg', 'u')], 'lóng', 'dragon', '龍', '龙'],
           ['er', 'ㄦ', ['rhoticVowel'], 'èr', 2, '二'],
-          ['(sh)i', 'ㄕ', [createHint('heldInitial', 'zh ch sh r')], 'shí', 10, '十'],
-          ['(s)i', 'ㄙ', [createHint('heldInitial', 'z c s')], 'sì', 4, '四'],
+          ['(sh)i', 'ㄕ', [createHint('heldInitial', 'zh, ch, sh, r')], 'shí', 10, '十'],
+          ['(s)i', 'ㄙ', [createHint('heldInitial', 'z, c, s')], 'sì', 4, '四'],
         ]),
         createMandarinSection(language, 'iFinals', [
           ['i', 'ㄧ', ['closeFront'], 'qī', 7, '七'],
