@@ -17,7 +17,7 @@ function getFixturePath(fileName: string): string {
 /** Six lines that start at 0:01, 0:05, 0:09, 0:13, 0:17 and 0:21. Both recordings last 0:25. */
 export const SUBTITLE_FIXTURE = getFixturePath('island-bakery.srt');
 export const VIDEO_FIXTURE = getFixturePath('island-bakery.mp4');
-export const AUDIO_FIXTURE = getFixturePath('island-bakery.mp3');
+const AUDIO_FIXTURE = getFixturePath('island-bakery.mp3');
 
 export function createTextFile(name: string, text: string): InputFile {
   return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) };

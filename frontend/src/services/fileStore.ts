@@ -6,7 +6,7 @@ const READ_CHUNK_BYTES = 256 * 1024;
 /** expo-file-system reports a download's HTTP status only in its error message. */
 const DOWNLOAD_STATUS_PATTERN = /response has status:? (\d{3})/;
 
-export interface StoredFile {
+interface StoredFile {
   path: string;
   sizeBytes: number;
 }

@@ -1,6 +1,6 @@
 import type { FilePicker, PickedFile } from '@/services/filePicker';
 
-export interface FakeFilePicker extends FilePicker {
+interface FakeFilePicker extends FilePicker {
   /** Makes a later pick return `file`. With nothing queued, a pick is cancelled. */
   queueFile: (file: PickedFile) => void;
 }

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   // A long translation widens its tile instead of being cut.
   tile: { flexGrow: 1 },
   face: {
-    minWidth: 52,
+    minWidth: 48,
     flexDirection: 'column',
     gap: spacing.xs,
     paddingHorizontal: 2,
