@@ -101,7 +101,7 @@ function MissingFileNotice({ material, message }: { material: Material; message:
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, marginHorizontal: GUTTER, marginTop: spacing.sm },
+  container: { gap: spacing.sm, marginHorizontal: GUTTER, marginVertical: spacing.sm },
   transfer: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   progress: { flex: 1 },
 });
