@@ -57,7 +57,7 @@ export function WheelColumn({ label, options, selectedIndex, onSelect }: WheelCo
 
 const COLUMN_STYLE: CSSProperties = {
   position: 'relative',
-  flex: 1,
+  flex: 'auto',
   boxSizing: 'border-box',
   height: (2 * SIDE_ROW_COUNT + 1) * ROW_HEIGHT,
   paddingBlock: SIDE_ROW_COUNT * ROW_HEIGHT,

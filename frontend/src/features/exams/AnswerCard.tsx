@@ -4,22 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
 import type { Question } from '@/database/schema/exams';
 import { useDirection } from '@/features/directions/activeDirection';
+import { useAppNavigation } from '@/navigation/routes';
 import { TONES } from '@/theme/colors';
 import { radius, spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useTheme';
 
-/** An answered question: the right option, beside the learner's if that was wrong. */
+/** An answered question: the right option, beside the learner's if that was wrong. It opens its item. */
 export function AnswerCard({ question }: { question: Question }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { targetLang } = useDirection();
-  const { prompt, options, answerIndex, chosenIndex, explanation } = question;
+  const { itemId, prompt, options, answerIndex, chosenIndex, explanation } = question;
   const wrongOption = options.find(
     (_option, index) => index === chosenIndex && index !== answerIndex,
   );
   const rightOption = options[answerIndex];
-  return (
+  const card = (
     <Card style={styles.card}>
       <AppText variant="rowTitle" language={prompt ? targetLang : undefined}>
         {prompt || t('exams.question.listenWord')}
@@ -34,6 +37,10 @@ export function AnswerCard({ question }: { question: Question }) {
         </AppText>
       )}
     </Card>
+  );
+  if (itemId === null) return card;
+  return (
+    <Touchable onPress={() => navigation.navigate('WordDetail', { itemId })}>{card}</Touchable>
   );
 }
 

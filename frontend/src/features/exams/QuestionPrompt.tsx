@@ -6,14 +6,21 @@ import { AppText } from '@/components/AppText';
 import { BlockButton } from '@/components/BlockButton';
 import { MarkedSentence } from '@/components/MarkedSentence';
 import { Pill, PillRow } from '@/components/Pill';
+import { TextButton } from '@/components/TextButton';
 import type { Question } from '@/database/schema/exams';
 import { useSentencePlayback } from '@/features/audio/useSentencePlayback';
 import { useDirection } from '@/features/directions/activeDirection';
 import { spacing } from '@/theme/metrics';
 
 import { findBlanks } from './questions/prompts';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
-export function QuestionPrompt({ question }: { question: Question }) {
+interface QuestionPromptProps {
+  question: Question;
+  onSkip: () => void;
+}
+
+export function QuestionPrompt({ question, onSkip }: QuestionPromptProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.prompt}>
@@ -22,7 +29,7 @@ export function QuestionPrompt({ question }: { question: Question }) {
       </PillRow>
       {question.type === 'meaning' && <MeaningPrompt question={question} />}
       {question.type === 'cloze' && <ClozePrompt question={question} />}
-      {question.type === 'listening' && <ListeningPrompt question={question} />}
+      {question.type === 'listening' && <ListeningPrompt question={question} onSkip={onSkip} />}
       {question.type === 'usage' && (
         <SurfacePrompt surface={question.prompt} instruction={t('exams.question.usage')} />
       )}
@@ -77,9 +84,10 @@ function ClozePrompt({ question: { prompt, hint } }: { question: Question }) {
   );
 }
 
-function ListeningPrompt({ question }: { question: Question }) {
+function ListeningPrompt({ question, onSkip }: QuestionPromptProps) {
   const { t } = useTranslation();
   const { playSentence, speakText, stopPlayback, isPlaying } = useSentencePlayback();
+  const isGuarded = useDoubleTapGuard();
   const isWordOnly = question.prompt === '';
 
   function playQuestion() {
@@ -97,12 +105,22 @@ function ListeningPrompt({ question }: { question: Question }) {
       <AppText role="heading" variant="tabTitle">
         {t(isWordOnly ? 'exams.question.listenWord' : 'exams.question.listenSentence')}
       </AppText>
-      <BlockButton
-        label={t(isPlaying ? 'exams.question.playing' : 'exams.question.play')}
-        icon={isPlaying ? 'volume-high' : 'play'}
-        onPress={playQuestion}
-        style={styles.playButton}
-      />
+      <View style={styles.audioActions}>
+        <BlockButton
+          label={t(isPlaying ? 'exams.question.playing' : 'exams.question.play')}
+          icon={isPlaying ? 'volume-high' : 'play'}
+          onPress={playQuestion}
+          style={styles.playButton}
+        />
+        {question.answeredAt === null && (
+          <TextButton
+            label={t('exams.question.skip')}
+            color="textSecondary"
+            isDisabled={isGuarded}
+            onPress={onSkip}
+          />
+        )}
+      </View>
       {!isWordOnly && <BlankedSentence variant="reading" prompt={question.prompt} />}
     </>
   );
@@ -111,5 +129,11 @@ function ListeningPrompt({ question }: { question: Question }) {
 const styles = StyleSheet.create({
   prompt: { gap: spacing.md },
   surface: { gap: spacing.xs },
-  playButton: { alignSelf: 'flex-start', minWidth: 160 },
+  audioActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+  },
+  playButton: { minWidth: 144 },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BlockButton } from '@/components/BlockButton';
-import { TextButton } from '@/components/TextButton';
 import { useBottomInset } from '@/components/useBottomInset';
 import type { Question } from '@/database/schema/exams';
 import { GUTTER, spacing } from '@/theme/metrics';
@@ -11,7 +10,6 @@ import { GUTTER, spacing } from '@/theme/metrics';
 import { AnswerOptions } from './AnswerOptions';
 import { FeedbackPanel } from './FeedbackPanel';
 import { QuestionPrompt } from './QuestionPrompt';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface QuestionViewProps {
   question: Question;
@@ -31,12 +29,11 @@ export function QuestionView({
 }: QuestionViewProps) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-  const isGuarded = useDoubleTapGuard();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        <QuestionPrompt question={question} />
+        <QuestionPrompt question={question} onSkip={() => onSubmit(null)} />
         <AnswerOptions
           question={question}
           selectedIndex={selectedIndex}
@@ -45,14 +42,6 @@ export function QuestionView({
       </ScrollView>
       {question.chosenIndex === null ? (
         <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
-          {question.type === 'listening' && (
-            <TextButton
-              label={t('exams.question.skip')}
-              color="textSecondary"
-              isDisabled={isGuarded}
-              onPress={() => onSubmit(null)}
-            />
-          )}
           <BlockButton
             label={submitLabel}
             isDisabled={selectedIndex === null}

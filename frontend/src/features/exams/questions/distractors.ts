@@ -1,9 +1,8 @@
 import type { Language } from '@phrasefinch/contract/languages';
 
-import { getLetterCase, matchLetterCase } from './letterCase';
-import { isSurfaceVisible } from './prompts';
+import { matchLetterCase } from './letterCase';
 import { type Random, sortByRank } from './random';
-import { areHomophones, areInterchangeable, countGaps, getScript, type Term } from './terms';
+import { areHomophones, areInterchangeable, type Option, type Term } from './terms';
 
 const MAX_LENGTH_RATIO = 1.5;
 const LENGTH_SLACK = 2;
@@ -11,7 +10,6 @@ const ENDING_LENGTH = 3;
 /** "an" and an elided article such as "l'" say whether the next word starts with a vowel. */
 const AGREEING_WORD = /(?:\ban? |\p{L}['’])$/iu;
 const INITIAL_VOWEL = /^[aeiouàâéèêîô]/i;
-const VERB_GLOSS = /^to /;
 
 /** Each is added to a candidate's rank, beside a random amount of up to 1. */
 const PENALTIES = {
@@ -53,23 +51,23 @@ export function isLengthOutlier(answer: string, distractors: string[]): boolean 
   );
 }
 
-function getOptionText(term: Term, cue: Cue): string {
-  return cue === 'surface' ? (term.subject.meaning ?? '') : term.text;
+function getOption(term: Term, cue: Cue): Option {
+  return cue === 'surface' ? term.meaningOption : term.surfaceOption;
 }
 
 function hasAnswerShape(
   candidate: Term,
   { answer, cue, distractorCount }: DistractorRequest,
 ): boolean {
-  const text = getOptionText(candidate, cue);
-  const answerText = getOptionText(answer, cue);
-  if (text === '' || (cue !== 'surface' && countGaps(text) !== countGaps(answerText))) return false;
+  const { text, script, gapCount } = getOption(candidate, cue);
+  const expected = getOption(answer, cue);
+  if (text === '' || (cue !== 'surface' && gapCount !== expected.gapCount)) return false;
   // Of two options, neither is the odd one out.
   if (distractorCount === 1) return true;
   return (
-    getScript(text) === getScript(answerText) &&
-    !isLengthOutlier(answerText, [text]) &&
-    (cue === 'surface' || text.includes(' ') === answerText.includes(' '))
+    script === expected.script &&
+    !isLengthOutlier(expected.text, [text]) &&
+    (cue === 'surface' || text.includes(' ') === expected.text.includes(' '))
   );
 }
 
@@ -80,29 +78,46 @@ function measureEndingSimilarity(first: string, second: string): number {
   return length / ENDING_LENGTH;
 }
 
-/** Sums a penalty for each way in which a learner could dismiss `candidate` without knowing it. */
-function calculatePenalty(candidate: Term, request: DistractorRequest): number {
-  const { answer, cue, usedOptions, language } = request;
-  const text = getOptionText(candidate, cue);
-  const answerText = getOptionText(answer, cue);
-  const { sentence, ranges } = answer.subject;
-  const differsBy = (readTrait: (term: Term) => unknown) =>
-    Number(readTrait(candidate) !== readTrait(answer));
-  const formDifference =
-    1 -
-    measureEndingSimilarity(candidate.key, answer.key) +
-    differsBy(({ subject }) => VERB_GLOSS.test(subject.meaning ?? '')) +
-    differsBy(({ isMarkedAsNoun }) => isMarkedAsNoun) / 2;
-  const mustAgree = cue !== 'surface' && AGREEING_WORD.test(sentence.slice(0, ranges[0]?.start));
+function hasVerbGloss({ subject }: Term): boolean {
+  return subject.meaning?.startsWith('to ') ?? false;
+}
+
+/** Estimates how far two terms differ in word class and inflection. */
+function measureFormDifference(first: Term, second: Term): number {
+  const endingDifference = 1 - measureEndingSimilarity(first.key, second.key);
   return (
-    (PENALTIES.length * Math.abs(text.length - answerText.length)) / answerText.length +
-    // With only the sentence to go by, a word of the answer's form might fit the blank too.
-    PENALTIES.form * (cue === 'sentence' ? -formDifference : formDifference) +
-    PENALTIES.reuse * Number(usedOptions.has(text.toLowerCase())) +
-    PENALTIES.letterCase * differsBy((term) => getLetterCase(getOptionText(term, cue))) +
-    PENALTIES.agreement * (mustAgree ? differsBy(({ key }) => INITIAL_VOWEL.test(key)) : 0) +
-    PENALTIES.inSentence * Number(isSurfaceVisible(sentence, candidate.text, language))
+    endingDifference +
+    Number(hasVerbGloss(first) !== hasVerbGloss(second)) +
+    Number(first.isMarkedAsNoun !== second.isMarkedAsNoun) / 2
   );
+}
+
+/** The returned function sums a penalty for each way in which a learner could dismiss a candidate. */
+function createPenaltyCalculator({
+  answer,
+  cue,
+  usedOptions,
+}: DistractorRequest): (candidate: Term) => number {
+  const { sentence, ranges } = answer.subject;
+  const expected = getOption(answer, cue);
+  const lowerSentence = sentence.toLowerCase();
+  const mustAgree = cue !== 'surface' && AGREEING_WORD.test(sentence.slice(0, ranges[0]?.start));
+  // With only the sentence to go by, a word of the answer's form might fit the blank too.
+  const formPenalty = cue === 'sentence' ? -PENALTIES.form : PENALTIES.form;
+
+  return (candidate) => {
+    const { text, letterCase } = getOption(candidate, cue);
+    const lengthDifference = Math.abs(text.length - expected.text.length) / expected.text.length;
+    const disagrees = mustAgree && INITIAL_VOWEL.test(text) !== INITIAL_VOWEL.test(expected.text);
+    return (
+      PENALTIES.length * lengthDifference +
+      formPenalty * measureFormDifference(candidate, answer) +
+      PENALTIES.reuse * Number(usedOptions.has(text.toLowerCase())) +
+      PENALTIES.letterCase * Number(letterCase !== expected.letterCase) +
+      PENALTIES.agreement * Number(disagrees) +
+      PENALTIES.inSentence * Number(lowerSentence.includes(candidate.key))
+    );
+  };
 }
 
 function areInConflict(first: Term, second: Term, { cue, language }: DistractorRequest): boolean {
@@ -113,13 +128,11 @@ function areInConflict(first: Term, second: Term, { cue, language }: DistractorR
 
 function chooseTerms(request: DistractorRequest): Term[] | null {
   const { answer, pools, distractorCount, random } = request;
+  const calculatePenalty = createPenaltyCalculator(request);
   const chosenTerms: Term[] = [];
   for (const getPool of pools) {
     const candidates = getPool().filter((candidate) => hasAnswerShape(candidate, request));
-    for (const candidate of sortByRank(
-      candidates,
-      (term) => calculatePenalty(term, request) + random(),
-    )) {
+    for (const candidate of sortByRank(candidates, (term) => calculatePenalty(term) + random())) {
       if ([answer, ...chosenTerms].some((term) => areInConflict(term, candidate, request)))
         continue;
       chosenTerms.push(candidate);
@@ -136,6 +149,6 @@ export function chooseDistractors(
 ): string[] | null {
   const terms = chooseTerms(request);
   return (
-    terms && terms.map((term) => matchLetterCase(getOptionText(term, request.cue), answerOption))
+    terms && terms.map((term) => matchLetterCase(getOption(term, request.cue).text, answerOption))
   );
 }

@@ -5,7 +5,7 @@ import { GAP_SEPARATOR, splitByRanges, type TextRange } from '@/text/ranges';
 
 import type { Subject } from './types';
 
-export const BLANK = '___';
+const BLANK = '___';
 
 const LETTER = /[\p{L}\p{N}]/u;
 /** A shorter word is often the start of an unrelated one, as "car" is of "carpet". */

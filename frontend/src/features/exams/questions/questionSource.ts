@@ -73,15 +73,13 @@ async function sampleItems(
     .where(isInDirection)
     .orderBy(sql`random()`)
     .limit(RANDOM_ITEM_COUNT);
-  const requiredRowIds = selectRowIds().where(
-    and(isInDirection, inArray(items.id, requiredItemIds)),
+  const requiredRowIds = selectRowIds().where(inArray(items.id, requiredItemIds));
+  const sampledRowIds = sql.join(
+    [selectTopRowIds('phrase'), selectTopRowIds('word'), randomRowIds, requiredRowIds].map(
+      (selection) => sql`SELECT * FROM ${selection}`,
+    ),
+    sql` UNION ALL `,
   );
-  const selections = [
-    selectTopRowIds('phrase'),
-    selectTopRowIds('word'),
-    randomRowIds,
-    requiredRowIds,
-  ];
 
   const rows = await database
     .select({
@@ -96,7 +94,8 @@ async function sampleItems(
     })
     .from(items)
     .innerJoin(contexts, eq(contexts.itemId, items.id))
-    .where(or(...selections.map((selection) => inArray(rowId, selection))));
+    // The unary plus keeps SQLite from walking an index of the whole direction.
+    .where(sql`${rowId} IN (${sampledRowIds}) AND +${items.directionId} = ${direction.id}`);
   const rowsByItem = indexByKey(shuffleValues(rows, random), ({ itemId }) => itemId);
   return [...rowsByItem.values()].map((row) => ({
     ...row,

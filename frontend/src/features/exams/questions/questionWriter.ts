@@ -8,7 +8,7 @@ import { createTerm, type Term } from './terms';
 import type { GeneratedQuestion, QuestionDraft, QuestionSource, Subject } from './types';
 
 /** Bounds the work for one question, whatever the length of the sampled lines. */
-const MAX_MATERIAL_CANDIDATE_COUNT = 150;
+const MAX_MATERIAL_CANDIDATE_COUNT = 80;
 
 interface QuestionContent {
   type: QuestionType;

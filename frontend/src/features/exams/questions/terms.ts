@@ -3,7 +3,7 @@ import type { Language } from '@phrasefinch/contract/languages';
 import { createMatchKey, createSearchKey } from '@/text/matchKey';
 import { GAP_SEPARATOR } from '@/text/ranges';
 
-import { getMidSentenceSurface } from './letterCase';
+import { getLetterCase, getMidSentenceSurface } from './letterCase';
 import type { Subject } from './types';
 
 /** The first pattern that matches names the script. */
@@ -28,11 +28,21 @@ const ARTICLE =
   /(?:^|\s)(?:(?:the|an?|my|your|his|their|our|el|la|los|las|una?|del|al|sus?|les?|une|des|du) |l['’])$/i;
 const JAPANESE_CASE_PARTICLE = /^[がをはのにへ]/;
 
+/** The text of an option, and what a learner notices about it before reading it. */
+export interface Option {
+  text: string;
+  script: string;
+  gapCount: number;
+  letterCase: ReturnType<typeof getLetterCase>;
+}
+
 /** A subject with the folded forms by which options are compared. */
 export interface Term {
   subject: Subject;
   /** The surface as the middle of a sentence would write it. */
   text: string;
+  surfaceOption: Option;
+  meaningOption: Option;
   key: string;
   /** The keys of the surface and of the lemma. */
   formKeys: string[];
@@ -43,12 +53,13 @@ export interface Term {
   isMarkedAsNoun: boolean;
 }
 
-export function getScript(text: string): string {
+function getScript(text: string): string {
   return SCRIPTS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'none';
 }
 
-export function countGaps(text: string): number {
-  return text.split(GAP_SEPARATOR).length - 1;
+function createOption(text: string): Option {
+  const gapCount = text.split(GAP_SEPARATOR).length - 1;
+  return { text, script: getScript(text), gapCount, letterCase: getLetterCase(text) };
 }
 
 function createSenseKeys(meaning: string): string[] {
@@ -82,9 +93,12 @@ export function createTerm(subject: Subject, language: Language): Term {
   const createKey = (form: string) =>
     createMatchKey(form, language).toLowerCase().replaceAll('ß', 'ss');
   const key = createKey(surface);
+  const text = getMidSentenceSurface(subject, language);
   return {
     subject,
-    text: getMidSentenceSurface(subject, language),
+    text,
+    surfaceOption: createOption(text),
+    meaningOption: createOption(meaning ?? ''),
     key,
     formKeys: lemma ? [key, createKey(lemma)] : [key],
     senseKeys: meaning ? createSenseKeys(meaning) : [],
