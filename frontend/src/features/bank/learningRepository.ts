@@ -20,7 +20,7 @@ export interface HistoryEntry {
   chosenOption?: string;
 }
 
-export interface Learning {
+interface Learning {
   contexts: SourcedContext[];
   history: HistoryEntry[];
   reviewCount: number;

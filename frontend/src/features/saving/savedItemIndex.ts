@@ -30,7 +30,7 @@ const CHANGE_LOG_STATEMENTS = [
   END`,
 ];
 
-export interface SavedItems {
+interface SavedItems {
   /** Increases whenever an item is added or deleted. */
   revision: number;
   findMatches: SurfaceMatcher['findMatches'];
