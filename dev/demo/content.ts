@@ -12,6 +12,7 @@ export interface DemoMaterial {
 
 export interface DemoDirection extends LanguagePair {
   materials: DemoMaterial[];
+  exams?: { ageDays: number; mistakeCount: number }[];
 }
 
 const ENGLISH_MATERIALS: DemoMaterial[] = [
@@ -134,5 +135,15 @@ export const DEMO_DIRECTIONS: DemoDirection[] = [
       },
     ],
   },
-  { baseLang: 'zh-Hant', targetLang: 'en', materials: ENGLISH_MATERIALS },
+  {
+    baseLang: 'zh-Hant',
+    targetLang: 'en',
+    materials: ENGLISH_MATERIALS,
+    exams: [
+      { ageDays: 22, mistakeCount: 4 },
+      { ageDays: 15, mistakeCount: 3 },
+      { ageDays: 8, mistakeCount: 1 },
+      { ageDays: 1, mistakeCount: 2 },
+    ],
+  },
 ];

@@ -7,18 +7,21 @@ import { readPreference, writePreference } from '@/database/preferences';
 import { materials } from '@/database/schema/materials';
 import type { AccountScope, DirectionScope } from '@/database/scope';
 import { createDirectionRepository } from '@/features/directions/directionRepository';
+import { createGoalRepository } from '@/features/exams/goalRepository';
 import { createReviewRepository } from '@/features/review/reviewRepository';
 import type { FileStore } from '@/services/fileStore';
 import type { Services } from '@/services/services';
 
 import { DEMO_DIRECTIONS, type DemoDirection } from './content';
 import { seedConversation } from './seedConversation';
+import { seedExam } from './seedExam';
 import { seedMaterial } from './seedMaterial';
 import { uploadDemoMedia } from './uploadDemoMedia';
 
 const SEEDED_PREFERENCE = { key: 'isDemoSeeded', schema: z.boolean(), defaultValue: false };
 /** The demo learner reveals every fifth card. */
 const REVEAL_PERIOD = 5;
+const DAYS_UNTIL_EXAM = 61;
 const CONTINUE_POSITION = { lastSegmentIndex: 2, lastPositionMs: 9_000 };
 
 /** Lets repositories run inside an open transaction, so that seeding is all or nothing. */
@@ -40,7 +43,7 @@ async function reviewDueItems(scope: DirectionScope, dayIndex: number): Promise<
 async function seedDirection(
   accountScope: AccountScope,
   fileStore: FileStore,
-  { materials: demoMaterials, ...pair }: DemoDirection,
+  { materials: demoMaterials, exams = [], ...pair }: DemoDirection,
 ): Promise<DirectionScope> {
   const directions = createDirectionRepository(accountScope);
   await directions.createDirection(pair);
@@ -55,6 +58,8 @@ async function seedDirection(
     for (const material of demoMaterials.filter((candidate) => candidate.ageDays === ageDays)) {
       await seedMaterial(dayScope, fileStore, material);
     }
+    const exam = exams.find((candidate) => candidate.ageDays === ageDays);
+    if (exam) await seedExam(dayScope, exam.mistakeCount);
   }
   return { ...accountScope, direction };
 }
@@ -77,6 +82,9 @@ export async function seedDemoAccount(scope: AccountScope, services: Services): 
       if (demoDirection.targetLang !== 'en') continue;
       await markVideoAsOpened(directionScope);
       await seedConversation(directionScope);
+      await createGoalRepository(directionScope).setExamDate(
+        dayjs(now).add(DAYS_UNTIL_EXAM, 'day').valueOf(),
+      );
     }
     await writePreference(transaction, SEEDED_PREFERENCE, true);
   });
