@@ -1,4 +1,5 @@
 import { setBackendReachable, setDevState, test } from '../support';
+import { captureScreen } from './captureScreen';
 import {
   choosePracticeOption,
   openAiPractice,
@@ -9,7 +10,6 @@ import {
   startLearningEnglish,
   waitForCompleteReplies,
 } from '../support/ai';
-import { captureScreen } from './captureScreen';
 
 test('AI practice', async ({ page }) => {
   await openAiPractice(page);
