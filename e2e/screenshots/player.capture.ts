@@ -1,4 +1,4 @@
-import { createDirection, signIn, test } from '../support';
+import { createDirection, signIn, signInAsDemo, test } from '../support';
 import { captureScreen } from './captureScreen';
 import {
   addAudioMaterial,
@@ -6,6 +6,7 @@ import {
   addTextMaterial,
   addVideoMaterial,
   createTextFile,
+  getMaterialCard,
 } from '../support/materials';
 import {
   closeSheet,
@@ -37,59 +38,72 @@ Do you happen to know when the next train is?
 你知道下一班火車是幾點嗎？
 `;
 
-test.beforeEach(async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
+test.describe('own materials', () => {
+  test.beforeEach(async ({ page }) => {
+    await signIn(page);
+    await createDirection(page, '繁體中文', 'English');
+  });
+
+  test('video', async ({ page }) => {
+    await addVideoMaterial(page, 'The Island Bakery');
+    await saveSpan(page, 'The ferry was called off because of the storm.', 'called', 'off');
+    await tapControl(page, 'Loop this line');
+    await tapControl(page, 'Play from 0:09');
+    await captureScreen(page, 'player-video', { isMain: true });
+
+    await tapControl(page, 'Pause');
+    await tapControl(page, 'Listening mode');
+    await tapControl(page, 'Show line 2');
+    await captureScreen(page, 'player-listening');
+
+    await tapControl(page, 'Listening mode');
+    await tapControl(page, 'Shadow mode');
+    await recordVoice(page);
+    await captureScreen(page, 'player-shadow', { isMain: true });
+
+    await tapControl(page, 'Close shadow mode');
+    await openPlaybackOptions(page);
+    await tapControl(page, 'Show subtitles later');
+    await captureScreen(page, 'player-options', { isMain: true });
+  });
+
+  test('text', async ({ page }) => {
+    await addTextMaterial(page, 'Missing the last ferry', ARTICLE);
+    await tapControl(page, 'Next line');
+    await captureScreen(page, 'player-text', { isMain: true });
+
+    await removeVoices(page, 'en-US');
+    await tapControl(page, 'Shadow mode');
+    await captureScreen(page, 'player-missing-voice');
+
+    await closeSheet(page);
+    await denyMicrophone(page);
+    await tapControl(page, 'Record');
+    await captureScreen(page, 'player-microphone-denied');
+  });
+
+  test('translations and media without lines', async ({ page }) => {
+    await addSubtitleMaterial(
+      page,
+      'On the train',
+      createTextFile('train.srt', BILINGUAL_SUBTITLES),
+    );
+    await tapControl(page, 'Got it');
+    await captureScreen(page, 'player-translations');
+
+    await tapControl(page, 'Back');
+    await addAudioMaterial(page, 'Island radio', { subtitles: null });
+    await tapControl(page, 'Forward 5 seconds');
+    await tapControl(page, 'Mark the start of a loop');
+    await tapControl(page, 'Forward 5 seconds');
+    await tapControl(page, 'Mark the end of the loop');
+    await captureScreen(page, 'player-no-lines', { isMain: true });
+  });
 });
 
-test('video', async ({ page }) => {
-  await addVideoMaterial(page, 'The Island Bakery');
-  await saveSpan(page, 'The ferry was called off because of the storm.', 'called', 'off');
-  await tapControl(page, 'Loop this line');
-  await tapControl(page, 'Play from 0:09');
-  await captureScreen(page, 'player-video', { isMain: true });
-
-  await tapControl(page, 'Pause');
-  await tapControl(page, 'Listening mode');
-  await tapControl(page, 'Show line 2');
-  await captureScreen(page, 'player-listening');
-
-  await tapControl(page, 'Listening mode');
-  await tapControl(page, 'Shadow mode');
-  await recordVoice(page);
-  await captureScreen(page, 'player-shadow', { isMain: true });
-
-  await tapControl(page, 'Close shadow mode');
-  await openPlaybackOptions(page);
-  await tapControl(page, 'Show subtitles later');
-  await captureScreen(page, 'player-options', { isMain: true });
-});
-
-test('text', async ({ page }) => {
-  await addTextMaterial(page, 'Missing the last ferry', ARTICLE);
-  await tapControl(page, 'Next line');
-  await captureScreen(page, 'player-text', { isMain: true });
-
-  await removeVoices(page, 'en-US');
-  await tapControl(page, 'Shadow mode');
-  await captureScreen(page, 'player-missing-voice');
-
-  await closeSheet(page);
-  await denyMicrophone(page);
-  await tapControl(page, 'Record');
-  await captureScreen(page, 'player-microphone-denied');
-});
-
-test('translations and media without lines', async ({ page }) => {
-  await addSubtitleMaterial(page, 'On the train', createTextFile('train.srt', BILINGUAL_SUBTITLES));
-  await tapControl(page, 'Got it');
-  await captureScreen(page, 'player-translations');
-
-  await tapControl(page, 'Back');
-  await addAudioMaterial(page, 'Island radio', { subtitles: null });
-  await tapControl(page, 'Forward 5 seconds');
-  await tapControl(page, 'Mark the start of a loop');
-  await tapControl(page, 'Forward 5 seconds');
-  await tapControl(page, 'Mark the end of the loop');
-  await captureScreen(page, 'player-no-lines', { isMain: true });
+test('image', async ({ page }) => {
+  await signInAsDemo(page);
+  await getMaterialCard(page, 'Textbook, unit 4').last().tap();
+  await page.getByRole('button', { name: 'Enlarge the picture' }).waitFor();
+  await captureScreen(page, 'player-image');
 });

@@ -50,7 +50,9 @@ export function ImagePane({ uri }: { uri: string }) {
       onPress={() => setIsEnlarged(!isEnlarged)}
       style={paneStyle}
     >
-      <Image source={{ uri }} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Image source={{ uri }} contentFit="contain" style={StyleSheet.absoluteFill} />
+      </View>
     </Touchable>
   );
 }
