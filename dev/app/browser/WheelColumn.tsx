@@ -20,22 +20,19 @@ export function WheelColumn({ label, options, selectedIndex, onSelect }: WheelCo
 
   // Runs after every render, so that a rejected value turns the wheel back.
   useEffect(() => {
-    columnRef.current?.scrollTo({ top: selectedIndex * ROW_HEIGHT });
+    const column = columnRef.current;
+    if (!column) return;
+    const selectMiddleRow = () => {
+      const index = Math.round(column.scrollTop / ROW_HEIGHT);
+      if (index !== selectedIndex) onSelect(index);
+    };
+    column.scrollTo({ top: selectedIndex * ROW_HEIGHT });
+    column.addEventListener('scrollend', selectMiddleRow);
+    return () => column.removeEventListener('scrollend', selectMiddleRow);
   });
 
-  function selectMiddleRow({ scrollTop }: HTMLDivElement) {
-    const index = Math.round(scrollTop / ROW_HEIGHT);
-    if (index !== selectedIndex) onSelect(index);
-  }
-
   return (
-    <div
-      ref={columnRef}
-      role="radiogroup"
-      aria-label={label}
-      onScrollEnd={(event) => selectMiddleRow(event.currentTarget)}
-      style={COLUMN_STYLE}
-    >
+    <div ref={columnRef} role="radiogroup" aria-label={label} style={COLUMN_STYLE}>
       {options.map((option, index) => (
         <button
           key={option}

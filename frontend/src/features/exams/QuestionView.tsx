@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BlockButton } from '@/components/BlockButton';
@@ -27,7 +26,6 @@ export function QuestionView({
   onSubmit,
   onContinue,
 }: QuestionViewProps) {
-  const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   return (

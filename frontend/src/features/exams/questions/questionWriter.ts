@@ -4,7 +4,7 @@ import { chooseDistractors } from './distractors';
 import { cutSpansLike } from './materialSpans';
 import type { QuestionForm } from './questionForms';
 import { type Random, shuffleValues } from './random';
-import { createTerm, type Term } from './terms';
+import { createTerm, shareSensesByLemma, type Term } from './terms';
 import type { GeneratedQuestion, QuestionDraft, QuestionSource, Subject } from './types';
 
 /** Bounds the work for one question, whatever the length of the sampled lines. */
@@ -22,7 +22,7 @@ interface QuestionContent {
 /** Writes single questions from `source`. Which of them an exam asks is up to the caller. */
 export function createQuestionWriter(source: QuestionSource, random: Random) {
   const { language, lines } = source;
-  const itemTerms = source.items.map((item) => createTerm(item, language));
+  const itemTerms = shareSensesByLemma(source.items.map((item) => createTerm(item, language)));
   const usedOptions = new Set<string>();
   const itemKeys = new Set(itemTerms.map(({ key }) => key));
 

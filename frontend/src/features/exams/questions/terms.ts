@@ -107,6 +107,20 @@ export function createTerm(subject: Subject, language: Language): Term {
   };
 }
 
+/** Forms of one lemma can be saved with different senses, each of which is right for all of them. */
+export function shareSensesByLemma(terms: Term[]): Term[] {
+  const getLemmaKey = ({ formKeys }: Term) => formKeys.at(-1);
+  const senseKeysByLemma = new Map<string | undefined, string[]>();
+  for (const term of terms) {
+    const knownKeys = senseKeysByLemma.get(getLemmaKey(term)) ?? [];
+    senseKeysByLemma.set(getLemmaKey(term), [...knownKeys, ...term.senseKeys]);
+  }
+  return terms.map((term) => ({
+    ...term,
+    senseKeys: senseKeysByLemma.get(getLemmaKey(term)) ?? [],
+  }));
+}
+
 function hasCommonKey(firstKeys: string[], secondKeys: string[]): boolean {
   return firstKeys.some((key) => secondKeys.includes(key));
 }
