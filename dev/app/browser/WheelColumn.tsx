@@ -6,7 +6,7 @@ import { useColors } from '@/theme/useTheme';
 export const ROW_HEIGHT = 44;
 export const SIDE_ROW_COUNT = 2;
 
-export interface WheelColumnProps {
+interface WheelColumnProps {
   label: string;
   options: string[];
   selectedIndex: number;

@@ -27,7 +27,7 @@ const PENALTIES = {
  */
 export type Cue = 'surface' | 'sentenceAndMeaning' | 'sentence' | 'sound';
 
-export interface DistractorRequest {
+interface DistractorRequest {
   answer: Term;
   cue: Cue;
   distractorCount: number;
