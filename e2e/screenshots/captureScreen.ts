@@ -43,3 +43,9 @@ export async function captureScreen(
   await saveScreenshot(page, `${name}.small`);
   await page.setViewportSize(PHONE_VIEWPORT);
 }
+
+/** Saves the screen once at 320 × 568, without axe, to show whether its text fits. */
+export async function captureSmallScreen(page: Page, name: string): Promise<void> {
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await saveScreenshot(page, `${name}.small`);
+}
