@@ -49,6 +49,10 @@ export default defineConfig(
     },
   },
   {
+    files: ['**/*.config.{js,cjs}'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     rules: {
       ...Object.assign({}, ...tseslint.configs.strict.map((config) => config.rules)),

@@ -4,9 +4,9 @@ import type { AccountDatabase } from '@/database/accountDatabase';
 import type { DatabaseFiles } from '@/services/databaseFiles';
 import type { Services } from '@/services/services';
 
+import type { DevClock } from './devClock';
 import { seedDemoAccount } from '../demo/seedDemoAccount';
 import { DEMO_ACCOUNT_ID } from '../server/demoAccount';
-import type { DevClock } from './devClock';
 
 /** Lets browser tests and the console read and arrange the open account's rows. */
 function exposeDatabase(database: AccountDatabase): void {

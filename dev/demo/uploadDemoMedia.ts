@@ -1,10 +1,11 @@
+import { isNotNull } from 'drizzle-orm';
+
 import { createApiClient } from '@/api/apiClient';
 import { materials } from '@/database/schema/materials';
 import type { AccountScope } from '@/database/scope';
 import { useSessionStore } from '@/features/auth/sessionStore';
 import { uploadMaterial } from '@/features/storage/mediaTransfers';
 import type { Services } from '@/services/services';
-import { isNotNull } from 'drizzle-orm';
 
 /** Gives the demo's files a server copy. A file whose upload fails offers Upload, as any other does. */
 export async function uploadDemoMedia(

@@ -1,9 +1,9 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { TextRange } from '../../text/ranges';
 import { createDirectionIdColumn } from './directions';
 import { items } from './items';
 import { segments } from './materials';
+import type { TextRange } from '../../text/ranges';
 
 export const QUESTION_TYPES = ['meaning', 'cloze', 'listening', 'usage'] as const;
 

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import type { TextRange } from '../../text/ranges';
 import { createDirectionIdColumn } from './directions';
 import { materials, segments } from './materials';
+import type { TextRange } from '../../text/ranges';
 
 export const items = sqliteTable(
   'items',

@@ -2,9 +2,9 @@ import { writePreference } from '@/database/preferences';
 import type { AccountScope } from '@/database/scope';
 import type { Services } from '@/services/services';
 
-import { shareNewFile } from './shareNewFile';
 import type { ProgressListener } from './backupFormat';
 import { LAST_BACKUP_TIME } from './backupPreferences';
+import { shareNewFile } from './shareNewFile';
 import { writeBackup } from './writeBackup';
 
 /** Writes a backup and opens the share sheet with it. */
