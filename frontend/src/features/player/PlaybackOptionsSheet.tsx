@@ -16,9 +16,10 @@ import { spacing } from '@/theme/metrics';
 import { useColors } from '@/theme/useTheme';
 
 import { formatRate } from './formatRate';
-import { PLAYBACK_RATES, useUpdatePlayerPreferences } from './playerPreferences';
+import { PLAYBACK_RATES } from './playerPreferences';
 import { createPlayerRepository } from './playerRepository';
 import type { PlayerContent } from './usePlayerContent';
+import { useUpdatePlayerPreferences } from './useUpdatePlayerPreferences';
 
 const OFFSET_STEP_MS = 200;
 

@@ -17,7 +17,6 @@ import { GUTTER, spacing } from '@/theme/metrics';
 import { LineList } from './LineList';
 import { ImagePane, VideoPane } from './MediaPane';
 import { PlayerControls } from './PlayerControls';
-import { useUpdatePlayerPreferences } from './playerPreferences';
 import { ScreenWakeLock } from './ScreenWakeLock';
 import { ShadowPanel } from './ShadowPanel';
 import { hasVideo, useMediaFile } from './useMediaFile';
@@ -25,6 +24,7 @@ import type { PlayerContent } from './usePlayerContent';
 import { usePlayerController } from './usePlayerController';
 import { useResumePosition } from './useResumePosition';
 import { useSegmentPages } from './useSegmentPages';
+import { useUpdatePlayerPreferences } from './useUpdatePlayerPreferences';
 
 interface PlayerBodyProps {
   content: PlayerContent;

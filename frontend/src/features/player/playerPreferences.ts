@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import { type Preference, readPreference, writePreference } from '@/database/preferences';
-import { useDatabaseMutation } from '@/database/queries';
-import { useAccount } from '@/features/auth/accountContext';
+import type { Preference } from '@/database/preferences';
 
 export const PLAYBACK_RATES = [0.5, 0.75, 1, 1.25, 1.5];
 
@@ -25,11 +23,3 @@ export const PLAYER_PREFERENCES: Preference<PlayerPreferences> = {
     isSavingHintDismissed: false,
   },
 };
-
-export function useUpdatePlayerPreferences(): (changes: Partial<PlayerPreferences>) => void {
-  const { database } = useAccount().scope;
-  return useDatabaseMutation(async (changes: Partial<PlayerPreferences>) => {
-    const preferences = await readPreference(database, PLAYER_PREFERENCES);
-    await writePreference(database, PLAYER_PREFERENCES, { ...preferences, ...changes });
-  }).mutate;
-}
