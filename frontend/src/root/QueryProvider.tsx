@@ -8,14 +8,9 @@ import {
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { ApiError } from '@/api/apiError';
+import { reportUnexpectedError } from '@/api/reportUnexpectedError';
 import { showToast } from '@/components/Toast';
 import { describeError } from '@/i18n/describeError';
-import { reportError } from '@/services/crashReporting';
-
-function reportUnexpectedError(error: Error): void {
-  if (!(error instanceof ApiError)) reportError(error);
-}
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

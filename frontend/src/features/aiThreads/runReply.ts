@@ -1,12 +1,11 @@
 import { notifyManager, type QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/apiClient';
-import { ApiError } from '@/api/apiError';
+import { reportUnexpectedError } from '@/api/reportUnexpectedError';
 import { createDatabaseQueryKey } from '@/database/queries';
 import type { DirectionScope } from '@/database/scope';
 import { useSessionStore } from '@/features/auth/sessionStore';
 import { useActiveDirectionStore } from '@/features/directions/activeDirection';
-import { reportError } from '@/services/crashReporting';
 
 import { createReplyGeneration, type ReplyOutcome, type ReplyRequest } from './replyGeneration';
 import { createThreadRepository } from './threadRepository';
@@ -104,7 +103,7 @@ export async function runReply(
   cancelPublishing();
 
   const failure = 'error' in outcome ? outcome : null;
-  if (failure && !(failure.error instanceof ApiError)) reportError(failure.error);
+  if (failure) reportUnexpectedError(failure.error);
   updateThreadState(threadKey, { activeReply: null, streamedText: '', failure });
   return outcome;
 }

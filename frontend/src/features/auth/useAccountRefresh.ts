@@ -3,9 +3,8 @@ import { AppState } from 'react-native';
 
 import { fetchAccount, updateAccount } from '@/api/account';
 import type { ApiClient } from '@/api/apiClient';
-import { ApiError } from '@/api/apiError';
 import { setIsOnline, useIsOnline } from '@/api/connectivity';
-import { reportError } from '@/services/crashReporting';
+import { reportUnexpectedError } from '@/api/reportUnexpectedError';
 import { useServices } from '@/services/services';
 
 import { saveAccount } from './sessionStore';
@@ -27,7 +26,7 @@ export function useAccountRefresh(apiClient: ApiClient): () => Promise<void> {
         await saveAccount(secureStore, await updateAccount(apiClient, { timeZone }));
     } catch (error) {
       // The client has already recorded an unreachable server or an expired session.
-      if (!(error instanceof ApiError)) reportError(error);
+      reportUnexpectedError(error);
     }
   }, [apiClient, secureStore]);
 

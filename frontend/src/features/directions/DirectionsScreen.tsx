@@ -13,7 +13,7 @@ import { StateView } from '@/components/StateView';
 import { TextButton } from '@/components/TextButton';
 import { useAccount } from '@/features/auth/accountContext';
 import { useUpgradeRequest } from '@/features/billing/useUpgradeRequest';
-import { useDirectionMediaRemoval } from '@/features/storage/useMediaRemoval';
+import { useMediaRemoval } from '@/features/storage/useMediaRemoval';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { useActiveDirectionStore } from './activeDirection';
@@ -70,9 +70,9 @@ function DirectionList({ navigation }: ScreenProps<'Directions'>) {
   const activation = useDirectionMutation((repository, id: string) =>
     repository.activateDirection(id),
   );
-  const removeDirectionMedia = useDirectionMediaRemoval();
+  const removeMedia = useMediaRemoval();
   const deletion = useDirectionMutation((repository, id: string) =>
-    removeDirectionMedia(id, () => repository.deleteDirection(id)),
+    removeMedia({ directionId: id }, () => repository.deleteDirection(id)),
   );
 
   async function startNewDirection(directionCount: number) {

@@ -1,5 +1,4 @@
-import { ApiError } from '@/api/apiError';
-import { reportError } from '@/services/crashReporting';
+import { reportUnexpectedError } from '@/api/reportUnexpectedError';
 
 import { deletePendingServerFiles, deleteWithMedia } from './mediaRemoval';
 import type { MaterialSelector } from './storageRepository';
@@ -13,13 +12,6 @@ export function useMediaRemoval() {
   return async function removeMedia(selector: MaterialSelector, deleteRows: RowDeletion) {
     await deleteWithMedia(dependencies, selector, deleteRows);
     // The learner does not wait for the server. Storage Cleanup offers to retry what fails here.
-    deletePendingServerFiles(dependencies).catch((error: unknown) => {
-      if (!(error instanceof ApiError)) reportError(error);
-    });
+    deletePendingServerFiles(dependencies).catch(reportUnexpectedError);
   };
-}
-
-export function useDirectionMediaRemoval() {
-  const removeMedia = useMediaRemoval();
-  return (directionId: string, deleteRows: RowDeletion) => removeMedia({ directionId }, deleteRows);
 }

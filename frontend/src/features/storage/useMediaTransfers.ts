@@ -1,9 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { ApiError } from '@/api/apiError';
+import { reportUnexpectedError } from '@/api/reportUnexpectedError';
 import { invalidateDatabaseQueries } from '@/database/queries';
 import { useSessionStore } from '@/features/auth/sessionStore';
-import { reportError } from '@/services/crashReporting';
 
 import { downloadMaterial, uploadMaterial } from './mediaTransfers';
 import { cancelTransfer, runTransfer, type TransferKind } from './transferStore';
@@ -25,9 +24,7 @@ export function useMediaTransfers() {
       // Screens get the new row before the transfer ends, so they never show the old state between.
       await invalidateDatabaseQueries(queryClient);
     })
-      .catch((error: unknown) => {
-        if (!(error instanceof ApiError)) reportError(error);
-      })
+      .catch(reportUnexpectedError)
       .finally(unsubscribe);
   }
 
