@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import type { AccountDatabase } from '@/database/accountDatabase';
 import { NewerDatabaseError } from '@/database/migrate';
+import { createFakeReminders } from '@/testing/fakeReminders';
 import { pressControl, renderSignedInApp } from '@/testing/renderApp';
 import { createTestScope } from '@/testing/testScope';
 
 /** Renders the app on a database whose first opening fails with `error`. */
-async function renderWithOpenError(error: Error) {
+async function renderWithOpenError(error: Error, reminders = createFakeReminders()) {
   const scope = await createTestScope();
   const databaseFiles = {
     openDatabase: jest
@@ -15,7 +16,7 @@ async function renderWithOpenError(error: Error) {
       .mockResolvedValue(scope.database),
     deleteDatabase: jest.fn(),
   };
-  await renderSignedInApp(scope, { services: { databaseFiles } });
+  await renderSignedInApp(scope, { services: { databaseFiles, reminders } });
   return databaseFiles;
 }
 
@@ -35,5 +36,14 @@ describe('a database that does not open', () => {
     await pressControl('Try again');
     await screen.findByRole('heading', { name: 'Materials' });
     expect(databaseFiles.deleteDatabase).not.toHaveBeenCalled();
+  });
+
+  it('cancels the reminders of an earlier start on sign-out', async () => {
+    const reminders = createFakeReminders();
+    await reminders.replaceReminders([{ time: 1, title: 'Review', body: 'Due' }], 'Reminders');
+    await renderWithOpenError(new Error('disk I/O error'), reminders);
+    await pressControl('Sign out');
+    await screen.findByRole('heading', { name: 'Sign in' });
+    expect(reminders.getPendingReminders()).toEqual([]);
   });
 });

@@ -12,6 +12,7 @@ import { AccountContext } from '@/features/auth/accountContext';
 import { markSessionExpired } from '@/features/auth/sessionStore';
 import { useAccountRefresh } from '@/features/auth/useAccountRefresh';
 import { useActiveDirectionStore } from '@/features/directions/activeDirection';
+import { useReminderCancellation } from '@/features/reminders/useReminderCancellation';
 import { RootStack } from '@/navigation/RootStack';
 import { useNavigationTheme } from '@/navigation/useNavigationTheme';
 import { useServices } from '@/services/services';
@@ -23,6 +24,8 @@ import { useAccountDatabase } from './useAccountDatabase';
 /** Opens the signed-in account's database and shows the app on it. */
 export function AccountRoot({ session }: { session: Session }) {
   const { state, reopenDatabase } = useAccountDatabase(session.account.id);
+  useReminderCancellation();
+
   switch (state.status) {
     case 'opening':
       return (

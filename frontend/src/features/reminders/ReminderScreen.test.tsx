@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { clearSession } from '@/features/auth/sessionStore';
+import { loadActiveDirection } from '@/features/directions/activeDirection';
+import { createDirectionRepository } from '@/features/directions/directionRepository';
 import { addItem } from '@/features/review/testing/reviewFixtures';
 import { createFakeReminders } from '@/testing/fakeReminders';
 import { pressControl, renderSignedInApp } from '@/testing/renderApp';
@@ -22,7 +24,7 @@ async function turnOnReminder({ isAllowed = true } = {}) {
   await pressControl(/Review reminder/);
   await setReminderSwitch(true);
   await screen.findByText(isAllowed ? /^Next reminder/ : 'Notifications are off');
-  return { reminders, secureStore };
+  return { scope, reminders, secureStore };
 }
 
 it('schedules a reminder for this evening', async () => {
@@ -48,6 +50,14 @@ it('cancels the reminders on sign-out', async () => {
   const { reminders, secureStore } = await turnOnReminder();
   await waitFor(() => expect(reminders.getPendingReminders()).toHaveLength(30));
   await act(() => clearSession(secureStore));
+  expect(reminders.getPendingReminders()).toEqual([]);
+});
+
+it('cancels the reminders when the last direction is deleted', async () => {
+  const { scope, reminders } = await turnOnReminder();
+  await waitFor(() => expect(reminders.getPendingReminders()).toHaveLength(30));
+  await createDirectionRepository(scope).deleteDirection(scope.direction.id);
+  await act(() => loadActiveDirection(scope));
   expect(reminders.getPendingReminders()).toEqual([]);
 });
 

@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSessionStore } from '@/features/auth/sessionStore';
-import { useActiveDirectionStore } from '@/features/directions/activeDirection';
 import { useAppNavigation } from '@/navigation/routes';
 import { reportError } from '@/services/crashReporting';
 import { useServices } from '@/services/services';
@@ -38,15 +36,5 @@ export function useReminderScheduling(): void {
         navigation.navigate('Home', { screen: 'Review' }, { pop: true }),
       ),
     [reminders, navigation],
-  );
-
-  // Android also unmounts Home when the app is closed, and reminders must outlast that.
-  useEffect(
-    () => () => {
-      const isSignedOut = useSessionStore.getState().session === null;
-      const hasNoDirection = useActiveDirectionStore.getState().direction === null;
-      if (isSignedOut || hasNoDirection) reminders.cancelReminders().catch(reportError);
-    },
-    [reminders],
   );
 }
