@@ -5,13 +5,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BlockButton } from '@/components/BlockButton';
 import { TextField } from '@/components/TextField';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/components/useDoubleTapGuard';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics';
 
 import { updateThreadState, useThreadState } from './threadStore';
 import type { ThreadController } from './useThread';
-
-/** Stop replaces Send under the finger, so it ignores the second tap of a double tap. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export function Composer({ thread, label }: { thread: ThreadController; label: string }) {
   const { t } = useTranslation();
@@ -26,7 +24,8 @@ export function Composer({ thread, label }: { thread: ThreadController; label: s
   }
 
   function handleStop() {
-    if (performance.now() - sentAtRef.current > DOUBLE_TAP_INTERVAL_MS) activeReply?.stop();
+    // Stop replaces Send under the finger, so it ignores the second tap of a double tap.
+    if (performance.now() - sentAtRef.current > DOUBLE_TAP_TIMEOUT_MS) activeReply?.stop();
   }
 
   return (

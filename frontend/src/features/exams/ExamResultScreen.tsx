@@ -5,6 +5,7 @@ import { BlockButton } from '@/components/BlockButton';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionLabel } from '@/components/SectionLabel';
+import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import { useDatabaseQuery } from '@/database/queries';
 import type { Question } from '@/database/schema/exams';
 import { useDirectionScope } from '@/features/directions/activeDirection';
@@ -15,7 +16,6 @@ import { ExamLoader } from './ExamLoader';
 import { type ExamResult, readExamResult } from './examResult';
 import { ReviewButton } from './ReviewButton';
 import { ScoreRing } from './ScoreRing';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 export function ExamResultScreen({ route }: ScreenProps<'ExamResult'>) {
   const { examId } = route.params;

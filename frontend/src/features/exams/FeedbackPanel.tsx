@@ -7,13 +7,13 @@ import { AppText } from '@/components/AppText';
 import { BlockButton } from '@/components/BlockButton';
 import { BottomPanel } from '@/components/BottomPanel';
 import { playHaptic } from '@/components/haptics';
+import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import type { Question } from '@/database/schema/exams';
 import { useDirection } from '@/features/directions/activeDirection';
 import { TONES } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
 import { getOutcome } from './examRules';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 /** A long explanation scrolls, so that the options stay in view. */
 const MAX_TEXT_HEIGHT_FRACTION = 0.3;

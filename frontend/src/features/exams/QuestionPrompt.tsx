@@ -7,13 +7,13 @@ import { BlockButton } from '@/components/BlockButton';
 import { MarkedSentence } from '@/components/MarkedSentence';
 import { Pill, PillRow } from '@/components/Pill';
 import { TextButton } from '@/components/TextButton';
+import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import type { Question } from '@/database/schema/exams';
 import { useSentencePlayback } from '@/features/audio/useSentencePlayback';
 import { useDirection } from '@/features/directions/activeDirection';
 import { spacing } from '@/theme/metrics';
 
 import { findBlanks } from './questions/prompts';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface QuestionPromptProps {
   question: Question;

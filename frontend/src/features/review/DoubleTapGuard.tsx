@@ -1,10 +1,8 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import { spacing } from '@/theme/metrics';
-
-/** A little over the 300 ms within which Android counts two taps as a double tap. */
-const DOUBLE_TAP_TIMEOUT_MS = 350;
 
 interface DoubleTapGuardProps {
   /** Changes when the children start to act on something else. */
@@ -17,16 +15,8 @@ interface DoubleTapGuardProps {
  * second tap would otherwise answer a card that the learner has not seen.
  */
 export function DoubleTapGuard({ stepKey, children }: DoubleTapGuardProps) {
-  const [unlockedStepKey, setUnlockedStepKey] = useState<string | null>(null);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setUnlockedStepKey(stepKey), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [stepKey]);
-
-  return (
-    <View style={[styles.guard, unlockedStepKey !== stepKey && styles.locked]}>{children}</View>
-  );
+  const isGuarded = useDoubleTapGuard(stepKey);
+  return <View style={[styles.guard, isGuarded && styles.locked]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
