@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { Pill } from '@/components/Pill';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { useDirection } from '@/features/directions/activeDirection';
 import { GUTTER, radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -16,16 +17,13 @@ import { createThemedStyles } from '@/theme/useTheme';
 import { findUsedItemIds } from './usedItems';
 import type { PracticeSession } from './usePracticeSession';
 
-/** Below this width, three pills would have their labels cut. */
-const MIN_THREE_PILL_WIDTH = 375;
-
 /** The session's items, ticked off as the learner uses them. A tap lists them all with their meanings. */
 export function ItemStrip({ session: { items, messages } }: { session: PracticeSession }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { targetLang } = useDirection();
-  const { width, fontScale } = useWindowDimensions();
-  const visibleCount = width / fontScale < MIN_THREE_PILL_WIDTH ? 2 : 3;
+  // In a narrow window, three pills would have their labels cut.
+  const visibleCount = useIsNarrowWindow() ? 2 : 3;
   const [isListOpen, setIsListOpen] = useState(false);
   const usedIds = useMemo(() => {
     const texts = messages.filter(({ role }) => role === 'user').map(({ text }) => text);

@@ -7,6 +7,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { useSentencePlayback } from '@/features/audio/useSentencePlayback';
 import { MATERIAL_APPEARANCES } from '@/features/materials/materialAppearance';
 import { formatTimestamp } from '@/i18n/format';
@@ -15,7 +16,6 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics';
 
 import { CardFace } from './CardFace';
 import type { ReviewCard } from './reviewRepository';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 import type { SessionCard } from './useReviewSession';
 import { startCardVisit, useVisitEvents } from './useVisitEvents';
 

@@ -6,13 +6,13 @@ import { BlockButton } from '@/components/BlockButton';
 import { Finch } from '@/components/Finch';
 import { HeroCard } from '@/components/HeroCard';
 import { Pill, PillRow } from '@/components/Pill';
+import { useIsNarrowWindow } from '@/components/useIsNarrowWindow';
 import { useAppNavigation } from '@/navigation/routes';
 import { useServices } from '@/services/services';
 import { spacing } from '@/theme/metrics';
 
 import type { DueSummary } from './dueRepository';
 import { formatNextDue } from './formatNextDue';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export function DueHero({ dueCount, duePhraseCount, nextDueAt }: DueSummary) {
   const { t } = useTranslation();
