@@ -6,10 +6,10 @@ import {
   MAX_HEADWORD_LENGTH,
 } from '@phrasefinch/contract/dictionary';
 
+import { truncateText } from '@/text/truncateText';
+
 import type { ApiClient } from './apiClient';
 import { hasErrorCode } from './apiError';
-
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 /** Returns null if the installed dictionaries have no entry for `query.headword`. */
 export async function fetchDictionaryEntry(
@@ -18,10 +18,8 @@ export async function fetchDictionaryEntry(
   signal?: AbortSignal,
 ): Promise<DictionaryResponse | null> {
   if (query.headword.length > MAX_HEADWORD_LENGTH) return null;
-  // The cut can split a surrogate pair, which has no URL encoding.
-  const followingText = query.followingText
-    .slice(0, MAX_FOLLOWING_TEXT_LENGTH)
-    .replace(TRAILING_HIGH_SURROGATE, '');
+  // Half a surrogate pair would have no URL encoding.
+  const followingText = truncateText(query.followingText, MAX_FOLLOWING_TEXT_LENGTH);
   try {
     return await client.requestJson(
       { method: 'GET', path: '/dict', query: { ...query, followingText }, signal },

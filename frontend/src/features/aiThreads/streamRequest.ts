@@ -11,13 +11,10 @@ import {
   MAX_AI_SURFACE_LENGTH,
 } from '@phrasefinch/contract/ai';
 
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+import { truncateText } from '@/text/truncateText';
 
-function truncateText(text: string, maxLength: number): string {
-  return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
-}
-
-function trimItem({ surface, sentence, meaning }: AiItem): AiItem {
+/** Returns the item within the contract's bounds. */
+export function trimAiItem({ surface, sentence, meaning }: AiItem): AiItem {
   return {
     surface: truncateText(surface, MAX_AI_SURFACE_LENGTH),
     sentence: truncateText(sentence, MAX_AI_SENTENCE_LENGTH),
@@ -54,7 +51,7 @@ export function trimStreamRequest({
       targetLang,
       sentence: sentence && truncateText(sentence, MAX_AI_SENTENCE_LENGTH),
       word: word && truncateText(word, MAX_AI_SURFACE_LENGTH),
-      items: items?.slice(0, MAX_AI_ITEM_COUNT).map(trimItem),
+      items: items?.slice(0, MAX_AI_ITEM_COUNT).map(trimAiItem),
     },
     messages: trimHistory(messages),
   };

@@ -2,6 +2,7 @@ import type { Language } from '@phrasefinch/contract/languages';
 
 import { splitSentences } from '@/text/sentences';
 import { parseSubtitles } from '@/text/subtitles/parseSubtitles';
+import { truncateText } from '@/text/truncateText';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_TEXT_LENGTH = 2_000_000;
@@ -26,7 +27,7 @@ export function createTextSegments(text: string, language: Language): NewSegment
 /** Cuts at a space where there is one, and never inside a surrogate pair. */
 function truncateTitle(title: string, maxLength: number): string {
   if (title.length <= maxLength) return title;
-  const start = title.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '');
+  const start = truncateText(title, maxLength - 1);
   const lastSpaceIndex = start.lastIndexOf(' ');
   return `${lastSpaceIndex > maxLength / 2 ? start.slice(0, lastSpaceIndex) : start}…`;
 }

@@ -1,11 +1,6 @@
-import {
-  type AiItem,
-  MAX_AI_MEANING_LENGTH,
-  MAX_AI_SENTENCE_LENGTH,
-  MAX_AI_SURFACE_LENGTH,
-  type UsageQuestion,
-} from '@phrasefinch/contract/ai';
+import { type AiItem, MAX_AI_SURFACE_LENGTH, type UsageQuestion } from '@phrasefinch/contract/ai';
 
+import { trimAiItem } from '@/features/aiThreads/streamRequest';
 import { createSearchKey } from '@/text/matchKey';
 
 import { countUsageQuestions, drawByPriority } from './buildQuestions';
@@ -37,11 +32,9 @@ export async function generateQuestions(
     .slice(0, countUsageQuestions(questionCount));
   if (askedItems.length === 0) return [];
   const usageQuestions = await fetchUsageQuestions(
-    askedItems.map(({ surface, sentence, meaning }) => ({
-      surface,
-      sentence: sentence.slice(0, MAX_AI_SENTENCE_LENGTH),
-      meaning: meaning?.slice(0, MAX_AI_MEANING_LENGTH) || undefined,
-    })),
+    askedItems.map(({ surface, sentence, meaning }) =>
+      trimAiItem({ surface, sentence, meaning: meaning || undefined }),
+    ),
   );
   return askedItems.flatMap(({ itemId }, index) => {
     const question = usageQuestions.find(({ itemIndex }) => itemIndex === index);
