@@ -6,6 +6,7 @@ import {
 import { ERROR_STATUS_CODES, type ErrorCode } from '@phrasefinch/contract/errors';
 import { MEDIA_FIELD_NAME, mediaUploadResponseSchema } from '@phrasefinch/contract/media';
 
+import { MINUTE_MS } from '@/i18n/calendarDays';
 import { isDiskFullError } from '@/i18n/describeError';
 import type { FileStore, TransferRequest } from '@/services/fileStore';
 
@@ -13,7 +14,7 @@ import type { ApiClient } from './apiClient';
 import { setIsOnline } from './connectivity';
 
 /** A model on a CPU transcribes at about the speed of the recording. */
-const TRANSCRIPTION_TIMEOUT_MS = 60 * 60_000;
+const TRANSCRIPTION_TIMEOUT_MS = 60 * MINUTE_MS;
 const DOWNLOAD_ERROR_CODES: ErrorCode[] = ['unauthorized', 'notFound'];
 
 interface MediaTransfer extends Pick<TransferRequest, 'signal' | 'onProgress'> {

@@ -2,6 +2,8 @@ import { BYTES_PER_MEGABYTE } from '@phrasefinch/contract/limits';
 import dayjs from 'dayjs';
 import i18next from 'i18next';
 
+import { countCalendarDays } from './calendarDays';
+
 const DATE_FORMATS = {
   dayAndMonth: { day: 'numeric', month: 'short' },
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
@@ -13,11 +15,6 @@ const DATE_FORMATS = {
 
 export function formatDate(time: number | Date, format: keyof typeof DATE_FORMATS): string {
   return new Intl.DateTimeFormat(i18next.language, DATE_FORMATS[format]).format(time);
-}
-
-/** Returns the count of calendar days from `fromTime` to `toTime` in the phone's time zone. */
-export function countCalendarDays(fromTime: number, toTime: number): number {
-  return Math.round(dayjs(toTime).startOf('day').diff(dayjs(fromTime).startOf('day'), 'day', true));
 }
 
 /** Formats a past day as "Today", "Yesterday" or its date. */

@@ -1,6 +1,6 @@
 import type { ItemKind } from '@/database/schema/items';
-import { DAY_MS } from '@/features/review/calendarDays';
 import { logReviewEvent } from '@/features/review/reviewEvents';
+import { DAY_MS } from '@/i18n/calendarDays';
 import {
   addTestDirection,
   createTestScope,

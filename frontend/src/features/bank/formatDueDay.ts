@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-import { countCalendarDays } from '@/i18n/format';
+import { countCalendarDays } from '@/i18n/calendarDays';
 
 /** Formats the day of `dueAt` as "Today", which includes overdue, "Tomorrow" or "In 5 days". */
 export function formatDueDay(dueAt: number, now: number): string {

@@ -6,11 +6,10 @@ import { AppText } from '@/components/AppText';
 import { Finch } from '@/components/Finch';
 import { HeroCard } from '@/components/HeroCard';
 import { useAccount } from '@/features/auth/accountContext';
+import { MINUTE_MS } from '@/i18n/calendarDays';
 import { formatDate } from '@/i18n/format';
 import type { PaywallReason } from '@/navigation/routes';
 import { spacing } from '@/theme/metrics';
-
-const MINUTE_MS = 60_000;
 
 function useHeroText(reason: PaywallReason | undefined): { title: string; detail: string } {
   const { t } = useTranslation();

@@ -5,12 +5,13 @@ import { hasErrorCode } from '@/api/apiError';
 import { useIsOnline } from '@/api/connectivity';
 import { useAccount } from '@/features/auth/accountContext';
 import { useDirection, useRepository } from '@/features/directions/activeDirection';
+import { MINUTE_MS } from '@/i18n/calendarDays';
 import { reportError } from '@/services/crashReporting';
 
 import { createDictionaryRepository } from './dictionaryRepository';
 import { fetchLookupResult, type LookupRequest } from './lookup';
 
-const LOOKUP_STALE_TIME_MS = 5 * 60_000;
+const LOOKUP_STALE_TIME_MS = 5 * MINUTE_MS;
 
 export interface DictionaryLookup {
   status: 'loading' | 'found' | 'noEntry' | 'notInstalled' | 'offline' | 'failed';

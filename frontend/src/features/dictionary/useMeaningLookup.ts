@@ -5,11 +5,12 @@ import { createDatabaseQueryKey, invalidateDatabaseQueries } from '@/database/qu
 import { useAccount } from '@/features/auth/accountContext';
 import { createItemRepository } from '@/features/bank/itemRepository';
 import { useDirectionScope, useRepository } from '@/features/directions/activeDirection';
+import { MINUTE_MS } from '@/i18n/calendarDays';
 
 import { fillMissingMeanings, MEANING_BATCH_SIZE } from './fillMissingMeanings';
 
 const BATCH_PAUSE_MS = 2_000;
-const RETRY_INTERVAL_MS = 5 * 60_000;
+const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 
 /**
  * Fills in the meanings of the direction's items in the background. A batch runs when the newest

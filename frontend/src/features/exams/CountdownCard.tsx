@@ -9,8 +9,8 @@ import { showToast } from '@/components/Toast';
 import { Touchable } from '@/components/Touchable';
 import { useDatabaseMutation } from '@/database/queries';
 import { useRepository } from '@/features/directions/activeDirection';
-import { getDayStart } from '@/features/review/calendarDays';
-import { countCalendarDays, formatDate } from '@/i18n/format';
+import { countCalendarDays, getDayStart } from '@/i18n/calendarDays';
+import { formatDate } from '@/i18n/format';
 import { useServices } from '@/services/services';
 import { spacing } from '@/theme/metrics';
 

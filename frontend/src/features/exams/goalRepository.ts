@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import { examGoals } from '@/database/schema/exams';
 import type { DirectionScope } from '@/database/scope';
-import { countCalendarDays } from '@/i18n/format';
+import { countCalendarDays } from '@/i18n/calendarDays';
 
 export interface Countdown {
   /** The start of the exam day in the phone's current time zone. */

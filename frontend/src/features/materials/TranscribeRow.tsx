@@ -7,12 +7,13 @@ import { useIsOnline } from '@/api/connectivity';
 import type { Material } from '@/database/schema/materials';
 import { useAiUsage } from '@/features/aiThreads/useAiUsage';
 import { describeTransferError, useMediaState } from '@/features/storage/mediaState';
+import { MINUTE_MS } from '@/i18n/calendarDays';
 import { formatDate } from '@/i18n/format';
 
 import { ActionRow } from './ActionRow';
 import { useTranscription } from './useTranscription';
 
-const MAX_TRANSCRIPTION_MS = MAX_TRANSCRIPTION_MINUTES * 60_000;
+const MAX_TRANSCRIPTION_MS = MAX_TRANSCRIPTION_MINUTES * MINUTE_MS;
 
 function describeTranscriptionError(error: Error): string {
   if (hasErrorCode(error, 'aiLimitReached') && error.resetAt) {

@@ -1,4 +1,4 @@
-import { getDayStart } from '@/features/review/calendarDays';
+import { getDayStart } from '@/i18n/calendarDays';
 
 const WEEK_LENGTH = 7;
 

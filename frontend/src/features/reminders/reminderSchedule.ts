@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { type Preference, readPreference } from '@/database/preferences';
 import type { DirectionScope } from '@/database/scope';
-import { getDayStart } from '@/features/review/calendarDays';
 import { createDueRepository } from '@/features/review/dueRepository';
+import { getDayStart } from '@/i18n/calendarDays';
 
 /** iOS keeps at most 64 pending notifications. Each start of the app extends the series. */
 const REMINDER_COUNT = 30;

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useDirection } from '@/features/directions/activeDirection';
-import { countCalendarDays } from '@/i18n/format';
+import { countCalendarDays } from '@/i18n/calendarDays';
 import { useServices } from '@/services/services';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics';
 

@@ -2,8 +2,7 @@ import { and, count, eq, gt, gte, lt, lte, min, sql } from 'drizzle-orm';
 
 import { items } from '@/database/schema/items';
 import type { DirectionScope } from '@/database/scope';
-
-import { getDayStart } from './calendarDays';
+import { getDayStart } from '@/i18n/calendarDays';
 
 const FORECAST_DAY_COUNT = 7;
 

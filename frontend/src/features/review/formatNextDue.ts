@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 
-import { countCalendarDays, formatDate } from '@/i18n/format';
+import { countCalendarDays } from '@/i18n/calendarDays';
+import { formatDate } from '@/i18n/format';
 
 /** Says when the next item falls due: with the time for today and tomorrow, else with the date. */
 export function formatNextDue(dueAt: number, now: number): string {

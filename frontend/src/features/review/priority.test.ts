@@ -1,4 +1,5 @@
-import { DAY_MS } from './calendarDays';
+import { DAY_MS } from '@/i18n/calendarDays';
+
 import { calculatePriority } from './priority';
 
 const NOW = 1_000 * DAY_MS;

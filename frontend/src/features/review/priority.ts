@@ -1,6 +1,5 @@
 import type { Item, ItemKind } from '@/database/schema/items';
-
-import { DAY_MS } from './calendarDays';
+import { DAY_MS } from '@/i18n/calendarDays';
 
 const BASE_PRIORITIES: Record<ItemKind, number> = { phrase: 2, word: 1 };
 const EXAM_WRONG_WEIGHT = 3;

@@ -4,9 +4,9 @@ import fc from 'fast-check';
 import { insertRows } from '@/database/insertRows';
 import { items } from '@/database/schema/items';
 import { reviewEvents } from '@/database/schema/reviewEvents';
+import { DAY_MS } from '@/i18n/calendarDays';
 import { createTestScope, type TestScope } from '@/testing/testScope';
 
-import { DAY_MS } from './calendarDays';
 import { refreshPriorities } from './refreshPriorities';
 import { createReviewRepository } from './reviewRepository';
 import { addItem, advanceDays, listEvents, logEvent, readItem } from './testing/reviewFixtures';

@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import { items } from '@/database/schema/items';
+import { DAY_MS } from '@/i18n/calendarDays';
 import {
   addTestDirection,
   createTestScope,
@@ -8,7 +9,6 @@ import {
   type TestScope,
 } from '@/testing/testScope';
 
-import { DAY_MS } from './calendarDays';
 import { createReviewRepository, type ReviewMode } from './reviewRepository';
 import { addItem, advanceDays, listEvents, logEvent, readItem } from './testing/reviewFixtures';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { reviewEvents, type ReviewEvent } from '@/database/schema/reviewEvents';
+import { DAY_MS } from '@/i18n/calendarDays';
 
-import { DAY_MS } from './calendarDays';
 import { calculateNextSchedule, createInitialSchedule, type Schedule } from './scheduling';
 
 const NOW = 1_000 * DAY_MS;

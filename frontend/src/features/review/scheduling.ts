@@ -1,7 +1,7 @@
 import type { Item, ItemKind } from '@/database/schema/items';
 import type { ReviewEvent } from '@/database/schema/reviewEvents';
+import { DAY_MS } from '@/i18n/calendarDays';
 
-import { DAY_MS } from './calendarDays';
 import { calculatePriority, type StoredPriority } from './priority';
 
 const INITIAL_INTERVAL_DAYS = 1;

@@ -3,10 +3,9 @@ import { and, eq, gte, lt, notExists, sql } from 'drizzle-orm';
 import type { Queryable } from '@/database/accountDatabase';
 import { studyPeriods } from '@/database/schema/reviewEvents';
 import type { DirectionScope } from '@/database/scope';
+import { getDayStart, MINUTE_MS } from '@/i18n/calendarDays';
 
-import { getDayStart } from './calendarDays';
-
-const STUDY_PERIOD_MS = 15 * 60_000;
+const STUDY_PERIOD_MS = 15 * MINUTE_MS;
 const STREAK_PAGE_DAY_COUNT = 200;
 const DAY_START = sql<number>`day.value ->> 0`;
 const DAY_END = sql<number>`day.value ->> 1`;

@@ -5,9 +5,9 @@ import { type ReviewEvent, reviewEvents } from '@/database/schema/reviewEvents';
 import type { DirectionScope } from '@/database/scope';
 import type { NewItem } from '@/features/bank/saveItem';
 import { saveMarkedSpan } from '@/features/bank/testing/spans';
+import { DAY_MS } from '@/i18n/calendarDays';
 import type { TestScope } from '@/testing/testScope';
 
-import { DAY_MS } from '../calendarDays';
 import { recalculatePriorities } from '../refreshPriorities';
 import { logReviewEvent } from '../reviewEvents';
 import type { Schedule } from '../scheduling';
