@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { QueryView } from '@/components/QueryView';
@@ -26,16 +26,8 @@ export function BankList({ kind, query, emptyState }: BankListProps) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [kind, query]);
 
-  // The list reports its end only once, and a write can cancel the read of the next page.
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = bankList;
-  const [exhaustedItems, setExhaustedItems] = useState<BankItem[] | null>(null);
-  const needsNextPage = exhaustedItems === data && hasNextPage && !isFetching && !isError;
-  useEffect(() => {
-    if (needsNextPage) void fetchNextPage();
-  }, [needsNextPage, fetchNextPage]);
-
   return (
-    <QueryView query={bankList}>
+    <QueryView query={bankList.query}>
       {(bankItems) =>
         bankItems.length === 0 ? (
           emptyState
@@ -52,7 +44,7 @@ export function BankList({ kind, query, emptyState }: BankListProps) {
                 isLast={index === bankItems.length - 1}
               />
             )}
-            onEndReached={() => setExhaustedItems(bankItems)}
+            onEndReached={bankList.loadNextPage}
             onEndReachedThreshold={2}
             // An item whose priority has risen must appear at the top, not above the viewport.
             maintainVisibleContentPosition={{ disabled: true }}

@@ -1,11 +1,10 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 
+import { PAGE_SIZE } from '@/database/pageSize';
 import { type Item, type ItemKind, items } from '@/database/schema/items';
 import type { DirectionScope } from '@/database/scope';
 import { refreshPriorities } from '@/features/review/refreshPriorities';
 import { createSearchKey } from '@/text/matchKey';
-
-export const BANK_PAGE_SIZE = 50;
 
 export type BankItem = Pick<Item, 'id' | 'surface' | 'meaning' | 'dueAt' | 'lastExamWrongAt'>;
 export type KindCounts = Record<ItemKind, number>;
@@ -32,7 +31,7 @@ export function createBankRepository(scope: DirectionScope) {
     return { phrase: await countMatches('phrase', ''), word: await countMatches('word', '') };
   }
 
-  /** Returns up to BANK_PAGE_SIZE items: by priority, and within one priority the earliest due first. */
+  /** Returns up to PAGE_SIZE items: by priority, and within one priority the earliest due first. */
   async function listItems(kind: ItemKind, query: string, offset = 0): Promise<BankItem[]> {
     // A refresh between two pages would reorder the list under the later one.
     if (offset === 0) await refreshPriorities(scope);
@@ -42,7 +41,7 @@ export function createBankRepository(scope: DirectionScope) {
       .from(items)
       .where(createFilter(kind, query))
       .orderBy(desc(items.priority), items.dueAt, items.searchText)
-      .limit(BANK_PAGE_SIZE)
+      .limit(PAGE_SIZE)
       .offset(offset);
   }
 

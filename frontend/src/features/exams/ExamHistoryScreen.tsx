@@ -6,6 +6,7 @@ import { Pill } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { Exam } from '@/database/schema/exams';
+import { usePagedQuery } from '@/database/usePagedQuery';
 import { useRepository } from '@/features/directions/activeDirection';
 import { formatDate, formatPastDay } from '@/i18n/format';
 import { useAppNavigation } from '@/navigation/routes';
@@ -15,11 +16,10 @@ import { APPEARANCES } from './appearance';
 import { createExamRepository } from './examRepository';
 import { isGoodScore } from './examRules';
 import { RecordList } from './RecordList';
-import { usePagedQuery } from './usePagedQuery';
 
 export function ExamHistoryScreen() {
   const { t } = useTranslation();
-  const list = usePagedQuery('examHistory', useRepository(createExamRepository).listExams);
+  const list = usePagedQuery(['examHistory'], useRepository(createExamRepository).listExams);
   return (
     <Screen header={<ScreenHeader title={t('exams.history.title')} />}>
       <RecordList name="history" list={list} renderRow={(exam) => <ExamRow exam={exam} />} />

@@ -8,6 +8,7 @@ import { Pill, PillRow } from '@/components/Pill';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Touchable } from '@/components/Touchable';
+import { usePagedQuery } from '@/database/usePagedQuery';
 import { FailureNotice } from '@/features/aiThreads/FailureNotice';
 import { useDirection, useRepository } from '@/features/directions/activeDirection';
 import { formatPastDay } from '@/i18n/format';
@@ -20,11 +21,10 @@ import { createMistakeRepository, type Mistake } from './mistakeRepository';
 import { RecordList } from './RecordList';
 import { ReviewButton } from './ReviewButton';
 import { useExamStart } from './useExamStart';
-import { usePagedQuery } from './usePagedQuery';
 
 export function MistakesScreen() {
   const { t } = useTranslation();
-  const list = usePagedQuery('mistakes', useRepository(createMistakeRepository).listMistakes);
+  const list = usePagedQuery(['mistakes'], useRepository(createMistakeRepository).listMistakes);
   const mistakes = list.query.data ?? [];
   return (
     <Screen

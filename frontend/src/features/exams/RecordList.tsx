@@ -8,11 +8,11 @@ import { Card } from '@/components/Card';
 import { QueryView } from '@/components/QueryView';
 import { StateView } from '@/components/StateView';
 import { useBottomInset } from '@/components/useBottomInset';
+import type { usePagedQuery } from '@/database/usePagedQuery';
 import { useAppNavigation } from '@/navigation/routes';
 import { GUTTER, radius, spacing } from '@/theme/metrics';
 
 import { APPEARANCES } from './appearance';
-import type { usePagedQuery } from './usePagedQuery';
 
 interface RecordListProps<Row> {
   name: 'mistakes' | 'history';

@@ -1,5 +1,6 @@
 import { and, count, desc, eq, gt, inArray, isNotNull, lt, sql } from 'drizzle-orm';
 
+import { PAGE_SIZE } from '@/database/pageSize';
 import {
   type Exam,
   exams,
@@ -12,7 +13,6 @@ import type { DirectionScope } from '@/database/scope';
 
 import { MIN_ITEM_COUNT } from './examRules';
 
-export const PAGE_SIZE = 50;
 /** Accuracy describes the learner now, not over the years. */
 const ACCURACY_EXAM_COUNT = 20;
 

@@ -1,10 +1,9 @@
 import { and, count, desc, eq, inArray, isNotNull, lte, ne, sql } from 'drizzle-orm';
 
+import { PAGE_SIZE } from '@/database/pageSize';
 import { questions } from '@/database/schema/exams';
 import { type Item, items } from '@/database/schema/items';
 import type { DirectionScope } from '@/database/scope';
-
-import { PAGE_SIZE } from './examRepository';
 
 export interface Mistake extends Pick<Item, 'id' | 'surface' | 'meaning'> {
   missedAt: number;
