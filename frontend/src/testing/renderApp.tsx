@@ -18,7 +18,7 @@ interface SignedInOptions {
   services?: Partial<Services>;
 }
 
-function createStoredSession(id: string, tier: Tier): Session {
+export function createStoredSession(id: string, tier: Tier): Session {
   const paidUntil = tier === 'paid' ? '2099-01-01T00:00:00.000Z' : null;
   return {
     token: 'stored-token',

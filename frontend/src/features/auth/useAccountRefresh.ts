@@ -1,14 +1,12 @@
 import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { fetchAccount, updateAccount } from '@/api/account';
 import type { ApiClient } from '@/api/apiClient';
 import { setIsOnline, useIsOnline } from '@/api/connectivity';
 import { reportUnexpectedError } from '@/api/reportUnexpectedError';
 import { useServices } from '@/services/services';
 
-import { saveAccount } from './sessionStore';
-import { getTimeZone } from './timeZone';
+import { refreshCachedAccount } from './refreshCachedAccount';
 
 const RECONNECT_INTERVAL_MS = 15_000;
 
@@ -19,11 +17,7 @@ export function useAccountRefresh(apiClient: ApiClient): () => Promise<void> {
 
   const refreshAccount = useCallback(async () => {
     try {
-      const account = await fetchAccount(apiClient);
-      await saveAccount(secureStore, account);
-      const timeZone = getTimeZone();
-      if (account.timeZone !== timeZone)
-        await saveAccount(secureStore, await updateAccount(apiClient, { timeZone }));
+      await refreshCachedAccount(apiClient, secureStore);
     } catch (error) {
       // The client has already recorded an unreachable server or an expired session.
       reportUnexpectedError(error);
