@@ -9,6 +9,7 @@ import { createItemRepository } from '@/features/bank/itemRepository';
 import { createMaterialRepository } from '@/features/materials/materialRepository';
 import { createReviewRepository } from '@/features/review/reviewRepository';
 import { deleteOrphanFiles } from '@/features/storage/orphanFiles';
+import { createStorageRepository } from '@/features/storage/storageRepository';
 import { createFakeFileStore, type FakeFileStore } from '@/testing/fakeFileStore';
 import {
   createTestAccountScope,
@@ -214,6 +215,17 @@ describe('restored media', () => {
     await restoreText(scope, text);
     expect(await scope.database.select().from(materials)).toMatchObject([
       { remoteKey: 'later-key' },
+    ]);
+  });
+
+  it('keeps the record of a server file that is still to be deleted', async () => {
+    const scope = await createTestScope();
+    const backupText = await createBackupText(scope);
+    const repository = createStorageRepository(scope);
+    await repository.addPendingDeletion('deleted-offline', 1);
+    await restoreText(scope, backupText);
+    expect(await repository.listPendingDeletions()).toEqual([
+      { remoteKey: 'deleted-offline', sizeBytes: 1 },
     ]);
   });
 

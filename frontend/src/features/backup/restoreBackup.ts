@@ -6,7 +6,7 @@ import { createId } from '@/database/createId';
 import { insertRows } from '@/database/insertRows';
 import { writePreference } from '@/database/preferences';
 import { directions } from '@/database/schema/directions';
-import { materials } from '@/database/schema/materials';
+import { materials, pendingMediaDeletions } from '@/database/schema/materials';
 import { preferences } from '@/database/schema/preferences';
 import type { AccountScope } from '@/database/scope';
 import { getMediaDirectory } from '@/features/storage/accountFiles';
@@ -64,6 +64,7 @@ export function restoreBackup(
   const { accountId } = scope;
   return scope.database.runTransaction(async (transaction) => {
     const previousLocations = await listMediaLocations(transaction);
+    const pendingDeletions = await transaction.select().from(pendingMediaDeletions);
     const hasData = (await transaction.$count(directions)) > 0;
     const snapshotShare = hasData ? 0.5 : 0;
     const path = `${getExportDirectory(accountId)}/snapshot-${createId()}.txt`;
@@ -86,6 +87,9 @@ export function restoreBackup(
     await transaction.update(directions).set({ accountId });
     await relinkMedia(transaction, accountId, header, previousLocations);
 
+    // Nothing else refers to these server files, so a lost key could never be deleted.
+    for (const deletion of pendingDeletions)
+      await transaction.insert(pendingMediaDeletions).values(deletion).onConflictDoNothing();
     // The backup's own entry names a snapshot of another time or another phone.
     await transaction.delete(preferences).where(eq(preferences.key, RESTORE_SNAPSHOT.key));
     if (hasData) {
