@@ -30,7 +30,7 @@ export function ContextRow({ context, onPlay }: { context: SourcedContext; onPla
           role="link"
           accessibilityHint={t('bank.openSource')}
           onPress={() =>
-            navigation.push('Player', { materialId: material.id, segmentIndex: segment?.index })
+            navigation.navigate('Player', { materialId: material.id, segmentIndex: segment?.index })
           }
           style={styles.text}
         >

@@ -2,16 +2,21 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { items } from '@/database/schema/items';
 import { pressControl, renderSignedInApp } from '@/testing/renderApp';
-import { createTestScope } from '@/testing/testScope';
+import { createTestScope, type TestScope } from '@/testing/testScope';
 
+import { insertMaterial } from './testing/insertMaterial';
 import { saveMarkedSpan } from './testing/spans';
+
+async function renderWordDetail(scope: TestScope) {
+  await renderSignedInApp(scope);
+  fireEvent.press(await screen.findByLabelText('Word Bank'));
+  await pressControl(/^called off/);
+}
 
 async function openWordDetail() {
   const scope = await createTestScope();
   await saveMarkedSpan(scope, 'It was [called off].', { meaning: '取消' });
-  await renderSignedInApp(scope);
-  fireEvent.press(await screen.findByLabelText('Word Bank'));
-  await pressControl(/^called off/);
+  await renderWordDetail(scope);
   return scope;
 }
 
@@ -49,5 +54,17 @@ describe('Word Detail', () => {
     await requestDeletion();
     await pressControl('Delete');
     expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+  });
+
+  it('opens the source of a context once on a double tap', async () => {
+    const scope = await createTestScope();
+    await insertMaterial(scope, 'It was called off.');
+    await saveMarkedSpan(scope, 'It was [called off].', { segmentId: 'segment' });
+    await renderWordDetail(scope);
+    const sourceLink = await screen.findByRole('link', { name: /Island/ });
+    fireEvent.press(sourceLink);
+    fireEvent.press(sourceLink);
+    const query = { name: 'Island', includeHiddenElements: true };
+    expect(await screen.findAllByRole('heading', query)).toHaveLength(1);
   });
 });
