@@ -2,13 +2,12 @@ import { once } from 'node:events';
 import { type IncomingMessage, request } from 'node:http';
 import { Readable } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
-
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Fetch, FetchResponse } from '@/api/apiClient';
 import { createThreadRepository } from '@/features/aiThreads/threadRepository';
 import { clearSession } from '@/features/auth/sessionStore';
-import { createItemRepository } from '@/features/bank/itemRepository';
+import { saveItems } from '@/features/bank/testing/spans';
 import { pressControl, renderSignedInApp } from '@/testing/renderApp';
 import { startTestBackend, type TestBackend } from '@/testing/testBackend';
 import { addTestDirection, createTestScope, type TestScope } from '@/testing/testScope';
@@ -37,7 +36,7 @@ const fetchWithStreaming: Fetch = async (url, { body, ...options }) => {
 
 async function savePhrase(scope: TestScope) {
   const span = { sentence: 'It was called off.', segmentId: null, ranges: [{ start: 7, end: 17 }] };
-  await createItemRepository(scope).saveItems([span]);
+  await saveItems(scope, [span]);
   return scope;
 }
 

@@ -1,11 +1,12 @@
 import { createThreadRepository } from '@/features/aiThreads/threadRepository';
-import { createItemRepository } from '@/features/bank/itemRepository';
+import { saveItems } from '@/features/bank/testing/spans';
 import { addTestDirection, createTestScope, type TestScope } from '@/testing/testScope';
 
 import { createPracticeRepository } from './practiceRepository';
 
 async function saveWords(scope: TestScope, words: string[]): Promise<string[]> {
-  const results = await createItemRepository(scope).saveItems(
+  const results = await saveItems(
+    scope,
     words.map((word) => ({
       sentence: `${word} is here.`,
       segmentId: null,

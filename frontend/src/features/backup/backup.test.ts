@@ -5,7 +5,7 @@ import { readPreference } from '@/database/preferences';
 import { items } from '@/database/schema/items';
 import { materials } from '@/database/schema/materials';
 import type { AccountScope } from '@/database/scope';
-import { createItemRepository } from '@/features/bank/itemRepository';
+import { saveItems } from '@/features/bank/testing/spans';
 import { createMaterialRepository } from '@/features/materials/materialRepository';
 import { createReviewRepository } from '@/features/review/reviewRepository';
 import { deleteOrphanFiles } from '@/features/storage/orphanFiles';
@@ -56,7 +56,7 @@ function readAllRows({ database }: AccountScope) {
 }
 
 async function saveWord(scope: TestScope, word: string, restOfSentence = ''): Promise<string> {
-  const [{ itemId }] = await createItemRepository(scope).saveItems([
+  const [{ itemId }] = await saveItems(scope, [
     {
       sentence: `${word} ${restOfSentence}`,
       segmentId: null,

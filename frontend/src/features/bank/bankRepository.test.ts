@@ -10,7 +10,7 @@ import {
 
 import { createBankRepository } from './bankRepository';
 import { createItemRepository } from './itemRepository';
-import { parseSpan, saveMarkedSpan } from './testing/spans';
+import { parseSpan, saveItems, saveMarkedSpan } from './testing/spans';
 
 async function listSurfaces(scope: TestScope, kind: ItemKind, query = '', offset = 0) {
   const rows = await createBankRepository(scope).listItems(kind, query, offset);
@@ -42,7 +42,7 @@ describe('listItems', () => {
   it('continues the second page where the first one ended', async () => {
     const scope = await createTestScope();
     const spans = Array.from({ length: 52 }, (_, index) => parseSpan(`[word${100 + index}]`));
-    await createItemRepository(scope).saveItems(spans);
+    await saveItems(scope, spans);
     expect(await listSurfaces(scope, 'word', '', 50)).toEqual(['word150', 'word151']);
   });
 

@@ -3,12 +3,9 @@ import { and, desc, eq, getTableColumns, isNull, type SQL, sql } from 'drizzle-o
 import type { Queryable } from '@/database/accountDatabase';
 import { contexts, type Item, items } from '@/database/schema/items';
 import type { DirectionScope } from '@/database/scope';
-import { createMatchKey } from '@/text/matchKey';
 
 import { type NewItem, revertSave, saveItem, type SaveResult } from './saveItem';
-import { createSearchText } from './searchText';
-
-type ItemChanges = Partial<Pick<Item, 'meaning' | 'reading' | 'lemma' | 'note'>>;
+import { type ItemChanges, writeItemFields } from './writeItemFields';
 
 export function createItemRepository(scope: DirectionScope) {
   const { database, direction } = scope;
@@ -21,11 +18,6 @@ export function createItemRepository(scope: DirectionScope) {
 
   function findItem(itemId: string): Promise<Item | null> {
     return findItemWhere(database, eq(items.id, itemId));
-  }
-
-  function findItemBySurface(surface: string): Promise<Item | null> {
-    const matchKey = createMatchKey(surface, direction.targetLang);
-    return findItemWhere(database, eq(items.matchKey, matchKey));
   }
 
   /** Newest first, each with the sentence of its latest context. */
@@ -57,14 +49,6 @@ export function createItemRepository(scope: DirectionScope) {
       .limit(limit);
   }
 
-  function saveItems(newItems: NewItem[]): Promise<SaveResult[]> {
-    return database.runTransaction(async (transaction) => {
-      const results: SaveResult[] = [];
-      for (const newItem of newItems) results.push(await saveItem(transaction, scope, newItem));
-      return results;
-    });
-  }
-
   /** Saves `newItem`. With `replacedSave`, reverts that save first, in the same transaction. */
   function saveSpan(newItem: NewItem, replacedSave?: SaveResult): Promise<SaveResult> {
     return database.runTransaction(async (transaction) => {
@@ -77,23 +61,11 @@ export function createItemRepository(scope: DirectionScope) {
     return database.runTransaction((transaction) => revertSave(transaction, result));
   }
 
-  /** Keeps `searchText` current, and does nothing if the item has been deleted. */
+  /** Does nothing if the item has been deleted. */
   function updateItem(itemId: string, changes: ItemChanges): Promise<void> {
     return database.runTransaction(async (transaction) => {
       const item = await findItemWhere(transaction, eq(items.id, itemId));
-      if (!item) return;
-      const { surface } = item;
-      const {
-        lemma = item.lemma,
-        reading = item.reading,
-        meaning = item.meaning,
-        note = item.note,
-      } = changes;
-      const fields = { lemma, reading, meaning, note };
-      await transaction
-        .update(items)
-        .set({ ...fields, searchText: createSearchText({ surface, ...fields }) })
-        .where(eq(items.id, itemId));
+      if (item) await writeItemFields(transaction, item, changes);
     });
   }
 
@@ -103,10 +75,8 @@ export function createItemRepository(scope: DirectionScope) {
 
   return {
     findItem,
-    findItemBySurface,
     listRecentItems,
     listItemsWithoutMeaning,
-    saveItems,
     saveSpan,
     undoSave,
     updateItem,

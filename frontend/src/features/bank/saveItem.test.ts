@@ -3,7 +3,7 @@ import { addTestDirection, createTestScope, type TestScope } from '@/testing/tes
 
 import { createItemRepository } from './itemRepository';
 import { insertMaterial } from './testing/insertMaterial';
-import { parseSpan, saveMarkedSpan } from './testing/spans';
+import { parseSpan, saveItems, saveMarkedSpan } from './testing/spans';
 
 async function listSurfaces({ database }: TestScope): Promise<string[]> {
   const rows = await database.select().from(items).orderBy(items.id);
@@ -100,7 +100,7 @@ describe('saveItem', () => {
   it('saves none of a batch in which one span is empty', async () => {
     const scope = await createTestScope();
     const spans = [parseSpan('The [ferry] left.'), parseSpan('No range.')];
-    await expect(createItemRepository(scope).saveItems(spans)).rejects.toThrow(
+    await expect(saveItems(scope, spans)).rejects.toThrow(
       'ranges must cover text within 9 characters, received []',
     );
     expect(await listSurfaces(scope)).toEqual([]);

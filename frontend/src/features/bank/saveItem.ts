@@ -12,6 +12,7 @@ import { createSurface, mergeRanges, type TextRange } from '@/text/ranges';
 import { tokenizeSentence } from '@/text/tokens';
 
 import { createSearchText } from './searchText';
+import { writeItemFields } from './writeItemFields';
 
 /** A sentence, and the line of a material that it comes from, if any. */
 export interface SentenceSource {
@@ -81,15 +82,11 @@ async function fillMissingFields(
   { lemma, reading, meaning }: NewItem,
 ): Promise<void> {
   if (!lemma && !reading && !meaning) return;
-  const fields = {
+  await writeItemFields(transaction, item, {
     lemma: item.lemma ?? lemma ?? null,
     reading: item.reading ?? reading ?? null,
     meaning: item.meaning || (meaning ?? item.meaning),
-  };
-  await transaction
-    .update(items)
-    .set({ ...fields, searchText: createSearchText({ ...item, ...fields }) })
-    .where(eq(items.id, item.id));
+  });
 }
 
 /** Returns null for both ids if the line has been deleted since its sentence was read. */

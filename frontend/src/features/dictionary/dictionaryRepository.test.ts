@@ -1,5 +1,4 @@
-import { createItemRepository } from '@/features/bank/itemRepository';
-import { saveMarkedSpan } from '@/features/bank/testing/spans';
+import { findItemBySurface, saveMarkedSpan } from '@/features/bank/testing/spans';
 import { addTestDirection, createTestScope, type TestScope } from '@/testing/testScope';
 
 import { createDictionaryRepository } from './dictionaryRepository';
@@ -16,7 +15,7 @@ beforeEach(async () => {
 });
 
 function findItem(surface: string) {
-  return createItemRepository(scope).findItemBySurface(surface);
+  return findItemBySurface(scope, surface);
 }
 
 describe('the cache', () => {

@@ -4,7 +4,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import { dictEntries } from '@/database/schema/dictEntries';
 import { contexts, type Item, items } from '@/database/schema/items';
 import type { DirectionScope } from '@/database/scope';
-import { createSearchText } from '@/features/bank/searchText';
+import { type ItemChanges, writeItemFields } from '@/features/bank/writeItemFields';
 import { createMatchKey } from '@/text/matchKey';
 
 import type { EntryFields } from './entryFields';
@@ -74,16 +74,11 @@ export function createDictionaryRepository({ database, direction, getNow }: Dire
   /** Reads and writes in one transaction, because the learner can edit the item at any time. */
   function updateSavedItem(
     surface: string,
-    createChanges: (item: Item) => Partial<Pick<Item, 'lemma' | 'reading' | 'meaning'>>,
+    createChanges: (item: Item) => ItemChanges,
   ): Promise<void> {
     return database.runTransaction(async (transaction) => {
       const [item] = await transaction.select().from(items).where(createSurfaceCondition(surface));
-      if (!item) return;
-      const changes = createChanges(item);
-      await transaction
-        .update(items)
-        .set({ ...changes, searchText: createSearchText({ ...item, ...changes }) })
-        .where(eq(items.id, item.id));
+      if (item) await writeItemFields(transaction, item, createChanges(item));
     });
   }
 

@@ -1,7 +1,7 @@
 import { type ApiClient, createApiClient, type Fetch } from '@/api/apiClient';
 import { fetchDictionaryEntry } from '@/api/dictionary';
 import { createItemRepository } from '@/features/bank/itemRepository';
-import { saveMarkedSpan } from '@/features/bank/testing/spans';
+import { findItemBySurface, saveMarkedSpan } from '@/features/bank/testing/spans';
 import { startTestBackend, type TestBackend } from '@/testing/testBackend';
 import { createTestScope, type TestScope } from '@/testing/testScope';
 
@@ -26,7 +26,7 @@ beforeEach(async () => {
 });
 
 function findItem(surface: string) {
-  return createItemRepository(scope).findItemBySurface(surface);
+  return findItemBySurface(scope, surface);
 }
 
 it('fills the meaning, the reading and the lemma', async () => {

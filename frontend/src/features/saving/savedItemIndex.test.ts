@@ -1,6 +1,6 @@
 import { items } from '@/database/schema/items';
 import { createItemRepository } from '@/features/bank/itemRepository';
-import { parseSpan, saveMarkedSpan } from '@/features/bank/testing/spans';
+import { parseSpan, saveItems, saveMarkedSpan } from '@/features/bank/testing/spans';
 import { addTestDirection, createTestScope } from '@/testing/testScope';
 
 import { createSavedItemIndex, type SavedItemIndex } from './savedItemIndex';
@@ -23,7 +23,7 @@ describe('createSavedItemIndex', () => {
   it('reads keys beyond the first page', async () => {
     const scope = await createTestScope();
     const spans = Array.from({ length: 2_001 }, (_, index) => parseSpan(`[w${1_000 + index}]`));
-    await createItemRepository(scope).saveItems(spans);
+    await saveItems(scope, spans);
     expect(await findKeys(createSavedItemIndex(scope), 'w1000 w2999 w3000 w3001')).toEqual([
       'w1000',
       'w2999',
@@ -52,7 +52,7 @@ describe('createSavedItemIndex', () => {
   it('ignores a transaction that rolls back', async () => {
     const { scope, index } = await createLoadedIndex();
     const spans = [parseSpan('A [storm] came.'), parseSpan('No range.')];
-    await expect(createItemRepository(scope).saveItems(spans)).rejects.toThrow(RangeError);
+    await expect(saveItems(scope, spans)).rejects.toThrow(RangeError);
     expect(await findKeys(index)).toEqual(['ferry']);
   });
 
