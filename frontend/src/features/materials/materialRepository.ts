@@ -4,13 +4,7 @@ import type { Queryable } from '@/database/accountDatabase';
 import { createId } from '@/database/createId';
 import { insertRows } from '@/database/insertRows';
 import { contexts } from '@/database/schema/items';
-import {
-  type Material,
-  materials,
-  type MaterialType,
-  type Segment,
-  segments,
-} from '@/database/schema/materials';
+import { type Material, materials, type MaterialType, segments } from '@/database/schema/materials';
 import type { DirectionScope } from '@/database/scope';
 
 import { MAX_TITLE_LENGTH, type NewSegment } from './materialRules';
@@ -141,15 +135,6 @@ export function createMaterialRepository(scope: DirectionScope) {
     return material ?? null;
   }
 
-  async function findSegment(segmentId: string): Promise<Segment | null> {
-    const [segment] = await database
-      .select(getTableColumns(segments))
-      .from(segments)
-      .innerJoin(materials, eq(materials.id, segments.materialId))
-      .where(and(isInDirection, eq(segments.id, segmentId)));
-    return segment ?? null;
-  }
-
   /** Newest first. A `type` of null lists every type. */
   function listMaterials(type: MaterialType | null, limit: number): Promise<MaterialSummary[]> {
     const savedCount = database
@@ -202,7 +187,6 @@ export function createMaterialRepository(scope: DirectionScope) {
   return {
     createMaterial,
     findMaterial,
-    findSegment,
     listMaterials,
     findLastOpenedMaterial,
     countAccountMaterials,

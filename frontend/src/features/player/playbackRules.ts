@@ -13,10 +13,7 @@ export function clamp(value: number, minimum: number, maximum: number): number {
 }
 
 /** Returns the last line that has started at `positionMs`, or the first line before any has. */
-export function findSegmentIndex(
-  { cues, subtitleOffsetMs }: PlayerState,
-  positionMs: number,
-): number {
+function findSegmentIndex({ cues, subtitleOffsetMs }: PlayerState, positionMs: number): number {
   let low = 0;
   let high = cues.length - 1;
   while (low < high) {
@@ -81,7 +78,7 @@ export function isPastFileEnd({ durationMs }: PlayerState, positionMs: number): 
   return durationMs > 0 && positionMs >= durationMs;
 }
 
-export function findLineClip(state: PlayerState, segmentIndex: number): TimeRange | null {
+function findLineClip(state: PlayerState, segmentIndex: number): TimeRange | null {
   const cue = state.cues[segmentIndex];
   return cue ? createClip(cue, state.subtitleOffsetMs) : null;
 }
