@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
@@ -8,12 +8,12 @@ import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/Sheet';
+import { SwitchRow } from '@/components/SwitchRow';
 import { useDatabaseMutation } from '@/database/queries';
 import type { Material } from '@/database/schema/materials';
 import { useRepository } from '@/features/directions/activeDirection';
 import { formatSeconds } from '@/i18n/format';
 import { spacing } from '@/theme/metrics';
-import { useColors } from '@/theme/useTheme';
 
 import { formatRate } from './formatRate';
 import { PLAYBACK_RATES } from './playerPreferences';
@@ -44,7 +44,7 @@ export function PlaybackOptionsSheet({
       />
       <ListGroup isPlain>
         {(isTimed || !mediaUri) && (
-          <OptionSwitch
+          <SwitchRow
             title={t('player.pauseAfterLine')}
             subtitle={t('player.pauseAfterLineHint')}
             isOn={preferences.pausesAfterLine}
@@ -52,7 +52,7 @@ export function PlaybackOptionsSheet({
           />
         )}
         {hasTranslations && (
-          <OptionSwitch
+          <SwitchRow
             title={t('player.showTranslations')}
             isOn={preferences.showsTranslations}
             onChange={(showsTranslations) => updatePreferences({ showsTranslations })}
@@ -62,28 +62,6 @@ export function PlaybackOptionsSheet({
       </ListGroup>
     </Sheet>
   );
-}
-
-interface OptionSwitchProps {
-  title: string;
-  subtitle?: string;
-  isOn: boolean;
-  onChange: (isOn: boolean) => void;
-}
-
-function OptionSwitch({ title, subtitle, isOn, onChange }: OptionSwitchProps) {
-  const colors = useColors();
-  const control = (
-    <Switch
-      aria-label={title}
-      value={isOn}
-      onValueChange={onChange}
-      trackColor={{ false: colors.outline, true: colors.accent }}
-      ios_backgroundColor={colors.outline}
-      thumbColor={colors.onHero}
-    />
-  );
-  return <ListRow title={title} subtitle={subtitle} trailing={control} />;
 }
 
 function SubtitleOffsetRow({ material: { id, subtitleOffsetMs } }: { material: Material }) {

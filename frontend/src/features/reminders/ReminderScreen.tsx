@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, Switch } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BlockButton } from '@/components/BlockButton';
@@ -11,13 +11,13 @@ import { QueryView } from '@/components/QueryView';
 import { ScrollScreen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { StateView } from '@/components/StateView';
+import { SwitchRow } from '@/components/SwitchRow';
 import { writePreference } from '@/database/preferences';
 import { useDatabaseMutation } from '@/database/queries';
 import { useAccount } from '@/features/auth/accountContext';
 import { formatDate } from '@/i18n/format';
 import { useServices } from '@/services/services';
 import { spacing } from '@/theme/metrics';
-import { useColors } from '@/theme/useTheme';
 
 import { NotificationPreview } from './NotificationPreview';
 import { useReminderStatus, useUpcomingReminderTimes } from './reminderQueries';
@@ -37,7 +37,6 @@ export function ReminderScreen() {
 
 function ReminderForm({ settings, isBlocked }: { settings: ReminderSettings; isBlocked: boolean }) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { database } = useAccount().scope;
   const { dateWheel, getNow, reminders } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -63,17 +62,6 @@ function ReminderForm({ settings, isBlocked }: { settings: ReminderSettings; isB
     saveTime(time);
   }
 
-  const toggle = (
-    <Switch
-      aria-label={t('reminders.toggle')}
-      value={toggleMutation.isPending ? requestedIsEnabled : settings.isEnabled}
-      onValueChange={toggleMutation.mutate}
-      trackColor={{ false: colors.outline, true: colors.accent }}
-      thumbColor={colors.onHero}
-      ios_backgroundColor={colors.outline}
-    />
-  );
-
   return (
     <>
       {isBlocked ? (
@@ -82,11 +70,12 @@ function ReminderForm({ settings, isBlocked }: { settings: ReminderSettings; isB
         <NotificationPreview timeLabel={formatDate(reminderTime, 'time')} />
       )}
       <ListGroup>
-        <ListRow
+        <SwitchRow
           icon="notifications"
           tone="danger"
           title={t('reminders.toggle')}
-          trailing={toggle}
+          isOn={toggleMutation.isPending ? requestedIsEnabled : settings.isEnabled}
+          onChange={toggleMutation.mutate}
         />
         <ListRow
           icon="time"
