@@ -11,6 +11,9 @@ import { useCallback, useRef } from 'react';
 
 const DATABASE_QUERY_ROOT = 'database';
 
+/** How often a query that depends on the clock or the time zone is read again. */
+export const CLOCK_REFRESH_INTERVAL_MS = 60_000;
+
 /** Returns a query key that every database write invalidates. */
 export function createDatabaseQueryKey(...parts: unknown[]): unknown[] {
   return [DATABASE_QUERY_ROOT, ...parts];

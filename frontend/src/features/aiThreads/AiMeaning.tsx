@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { BlockButton } from '@/components/BlockButton';
 import { Card } from '@/components/Card';
 import { Pill, PillRow } from '@/components/Pill';
-import { useUpgradeRequest } from '@/features/billing/useUpgradeRequest';
+import { useAiLimitUpgrade } from '@/features/billing/useAiLimitUpgrade';
 import { useDirection } from '@/features/directions/activeDirection';
 import { spacing } from '@/theme/metrics';
 
@@ -27,14 +27,13 @@ interface AiMeaningProps {
 export function AiMeaning({ surface, sentence, onMeaning, onCloseSheet }: AiMeaningProps) {
   const { t } = useTranslation();
   const { baseLang } = useDirection();
-  const requestUpgrade = useUpgradeRequest();
+  const offerUpgrade = useAiLimitUpgrade();
   const { text, status, error, requestMeaning } = useAiMeaning(surface, sentence, onMeaning);
   const resetAt = getLimitResetTime(error);
 
-  async function openPaywall(limitResetAt: string) {
+  function openPaywall(limitResetAt: string) {
     onCloseSheet?.();
-    const isUpgraded = await requestUpgrade({ limit: 'aiRequests', resetAt: limitResetAt });
-    if (isUpgraded && !onCloseSheet) requestMeaning();
+    offerUpgrade(limitResetAt, onCloseSheet ? undefined : requestMeaning);
   }
 
   return (
@@ -60,7 +59,7 @@ export function AiMeaning({ surface, sentence, onMeaning, onCloseSheet }: AiMean
         />
       )}
       {resetAt !== undefined && (
-        <LimitNotice resetAt={resetAt} onUpgrade={() => void openPaywall(resetAt)} />
+        <LimitNotice resetAt={resetAt} onUpgrade={() => openPaywall(resetAt)} />
       )}
       {error && resetAt === undefined && <FailureNotice error={error} onRetry={requestMeaning} />}
     </View>

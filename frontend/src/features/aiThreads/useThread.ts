@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useDatabaseQuery } from '@/database/queries';
 import type { ThreadItem } from '@/database/schema/aiThreads';
 import { useAccount } from '@/features/auth/accountContext';
-import { useUpgradeRequest } from '@/features/billing/useUpgradeRequest';
+import { useAiLimitUpgrade } from '@/features/billing/useAiLimitUpgrade';
 import { useDirectionScope } from '@/features/directions/activeDirection';
 
 import { getLimitResetTime } from './aiErrors';
@@ -31,7 +31,7 @@ export function useThread(
   const { account, apiClient } = useAccount();
   const scope = useDirectionScope();
   const queryClient = useQueryClient();
-  const requestUpgrade = useUpgradeRequest();
+  const offerUpgrade = useAiLimitUpgrade();
   const threadKey = createThreadKey(scope.direction.id, subject);
   const activeReply = useThreadState(threadKey, 'activeReply');
   const failure = useThreadState(threadKey, 'failure');
@@ -66,8 +66,7 @@ export function useThread(
   async function sendWithPaywall(sendRequest: () => Promise<ReplyOutcome | null>): Promise<void> {
     const outcome = await sendRequest();
     const resetAt = outcome?.status === 'rejected' ? getLimitResetTime(outcome.error) : undefined;
-    if (resetAt === undefined) return;
-    if (await requestUpgrade({ limit: 'aiRequests', resetAt })) await sendRequest();
+    if (resetAt !== undefined) offerUpgrade(resetAt, () => void sendRequest());
   }
 
   return {

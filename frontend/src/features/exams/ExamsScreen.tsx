@@ -6,9 +6,13 @@ import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { ScrollScreen } from '@/components/Screen';
 import { TextButton } from '@/components/TextButton';
-import { useDatabaseMutation, useDatabaseQuery } from '@/database/queries';
+import {
+  CLOCK_REFRESH_INTERVAL_MS,
+  useDatabaseMutation,
+  useDatabaseQuery,
+} from '@/database/queries';
 import type { ExamKind } from '@/database/schema/exams';
-import { useUpgradeRequest } from '@/features/billing/useUpgradeRequest';
+import { useAiLimitUpgrade } from '@/features/billing/useAiLimitUpgrade';
 import { useDirectionScope, useRepository } from '@/features/directions/activeDirection';
 import { HomeHeader } from '@/features/directions/HomeHeader';
 import { useAppNavigation } from '@/navigation/routes';
@@ -24,37 +28,28 @@ import { MinimumSheet } from './MinimumSheet';
 import { ShortcutRow } from './ShortcutRow';
 import { StartSheet } from './StartSheet';
 
-/** Lets the countdown change at midnight while the tab is open. */
-const REFRESH_INTERVAL_MS = 60_000;
-
 export function ExamsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const scope = useDirectionScope();
-  const requestUpgrade = useUpgradeRequest();
+  const offerUpgrade = useAiLimitUpgrade();
   const [startingKind, setStartingKind] = useState<ExamKind | null>(null);
   const dateRemoval = useDatabaseMutation(useRepository(createGoalRepository).removeExamDate);
   const overview = useDatabaseQuery(['examOverview'], () => readExamOverview(scope), {
-    refetchInterval: REFRESH_INTERVAL_MS,
+    refetchInterval: CLOCK_REFRESH_INTERVAL_MS,
   });
   const closeSheet = () => setStartingKind(null);
 
-  async function upgradeForExam(resetAt: string) {
+  function upgradeForExam(resetAt: string) {
     // A sheet would cover the paywall.
     closeSheet();
-    if (await requestUpgrade({ limit: 'aiRequests', resetAt })) setStartingKind('exam');
+    offerUpgrade(resetAt, () => setStartingKind('exam'));
   }
 
   function renderSheet(kind: ExamKind, itemCount: number) {
     if (itemCount < MIN_ITEM_COUNT)
       return <MinimumSheet itemCount={itemCount} onClose={closeSheet} />;
-    return (
-      <StartSheet
-        kind={kind}
-        onUpgrade={(resetAt) => void upgradeForExam(resetAt)}
-        onClose={closeSheet}
-      />
-    );
+    return <StartSheet kind={kind} onUpgrade={upgradeForExam} onClose={closeSheet} />;
   }
 
   return (

@@ -5,7 +5,7 @@ import { BlockButton } from '@/components/BlockButton';
 import { StateView } from '@/components/StateView';
 import { getLimitResetTime } from '@/features/aiThreads/aiErrors';
 import { useAccount } from '@/features/auth/accountContext';
-import { useUpgradeRequest } from '@/features/billing/useUpgradeRequest';
+import { useAiLimitUpgrade } from '@/features/billing/useAiLimitUpgrade';
 import { describeError } from '@/i18n/describeError';
 import { formatDate } from '@/i18n/format';
 
@@ -18,12 +18,8 @@ interface ExtractionProblemProps {
 export function ExtractionProblem({ error, onRetry }: ExtractionProblemProps) {
   const { t } = useTranslation();
   const { account } = useAccount();
-  const requestUpgrade = useUpgradeRequest();
+  const offerUpgrade = useAiLimitUpgrade();
   const resetAt = getLimitResetTime(error);
-
-  async function upgradeAndRetry(limitResetAt: string) {
-    if (await requestUpgrade({ limit: 'aiRequests', resetAt: limitResetAt })) onRetry();
-  }
 
   if (resetAt !== undefined) {
     return (
@@ -34,7 +30,7 @@ export function ExtractionProblem({ error, onRetry }: ExtractionProblemProps) {
         message={t('images.limitMessage', { time: formatDate(Date.parse(resetAt), 'time') })}
       >
         {account.tier === 'free' && (
-          <BlockButton label={t('ai.upgrade')} onPress={() => void upgradeAndRetry(resetAt)} />
+          <BlockButton label={t('ai.upgrade')} onPress={() => offerUpgrade(resetAt, onRetry)} />
         )}
       </StateView>
     );

@@ -1,14 +1,14 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '@/api/apiError';
 import { transcribeMedia } from '@/api/media';
 import { showToast } from '@/components/Toast';
 import { invalidateDatabaseQueries } from '@/database/queries';
 import type { Material } from '@/database/schema/materials';
+import { getLimitResetTime } from '@/features/aiThreads/aiErrors';
 import { refreshAiUsage } from '@/features/aiThreads/useAiUsage';
 import { useAccount } from '@/features/auth/accountContext';
-import { useUpgradeRequest } from '@/features/billing/useUpgradeRequest';
+import { useAiLimitUpgrade } from '@/features/billing/useAiLimitUpgrade';
 import { useDirection, useRepository } from '@/features/directions/activeDirection';
 import { useAppNavigation } from '@/navigation/routes';
 
@@ -22,7 +22,7 @@ export function useTranscription({ id: materialId, remoteKey }: Material) {
   const repository = useRepository(createMaterialRepository);
   const queryClient = useQueryClient();
   const navigation = useAppNavigation();
-  const requestUpgrade = useUpgradeRequest();
+  const offerUpgrade = useAiLimitUpgrade();
   const mutationKey = ['transcription', materialId];
 
   /** Returns the count of transcribed lines. */
@@ -38,16 +38,13 @@ export function useTranscription({ id: materialId, remoteKey }: Material) {
     return segments.length;
   }
 
-  async function offerUpgrade(resetAt: string) {
-    if (await requestUpgrade({ limit: 'aiRequests', resetAt })) startTranscription();
-  }
-
   const { mutate } = useMutation({
     mutationKey,
     mutationFn: transcribeFile,
     onError: (error) => {
-      if (hasErrorCode(error, 'aiLimitReached') && error.resetAt && navigation.isFocused())
-        void offerUpgrade(error.resetAt);
+      const resetAt = getLimitResetTime(error);
+      if (resetAt !== undefined && navigation.isFocused())
+        offerUpgrade(resetAt, startTranscription);
     },
     onSettled: () => refreshAiUsage(queryClient),
   });

@@ -1,6 +1,5 @@
-import { useDatabaseQuery } from '@/database/queries';
+import { CLOCK_REFRESH_INTERVAL_MS, useDatabaseQuery } from '@/database/queries';
 import { useRepository } from '@/features/directions/activeDirection';
-import { CLOCK_REFRESH_INTERVAL_MS } from '@/features/review/useDueCount';
 
 import { createProgressRepository } from './progressRepository';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useDatabaseQuery } from '@/database/queries';
+import { CLOCK_REFRESH_INTERVAL_MS, useDatabaseQuery } from '@/database/queries';
 import { useDirectionScope, useRepository } from '@/features/directions/activeDirection';
 import { reportError } from '@/services/crashReporting';
 import { useServices } from '@/services/services';
@@ -8,8 +8,6 @@ import { useServices } from '@/services/services';
 import { createDueRepository } from './dueRepository';
 import { refreshPriorities } from './refreshPriorities';
 
-/** How often a query that depends on the clock or the time zone is read again. */
-export const CLOCK_REFRESH_INTERVAL_MS = 60_000;
 const MIN_REFRESH_DELAY_MS = 1_000;
 
 /** Reads what is due, again when the next item falls due and when the app returns to the foreground. */

@@ -15,7 +15,7 @@ import { LimitNotice } from '@/features/aiThreads/LimitNotice';
 import { StoredReplyText, StreamingReplyText } from '@/features/aiThreads/ReplyText';
 import type { ThreadController } from '@/features/aiThreads/useThread';
 import { useAccount } from '@/features/auth/accountContext';
-import { useUpgradeRequest } from '@/features/billing/useUpgradeRequest';
+import { useAiLimitUpgrade } from '@/features/billing/useAiLimitUpgrade';
 import { useDirection } from '@/features/directions/activeDirection';
 import { spacing } from '@/theme/metrics';
 
@@ -56,12 +56,8 @@ function MissingExplanation({
 }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const requestUpgrade = useUpgradeRequest();
+  const offerUpgrade = useAiLimitUpgrade();
   const resetAt = getLimitResetTime(failure?.error);
-
-  async function openPaywall(limitResetAt: string) {
-    if (await requestUpgrade({ limit: 'aiRequests', resetAt: limitResetAt })) requestOpeningReply();
-  }
 
   if (!isOnline) {
     return (
@@ -73,7 +69,9 @@ function MissingExplanation({
     );
   }
   if (resetAt !== undefined)
-    return <LimitNotice resetAt={resetAt} onUpgrade={() => void openPaywall(resetAt)} />;
+    return (
+      <LimitNotice resetAt={resetAt} onUpgrade={() => offerUpgrade(resetAt, requestOpeningReply)} />
+    );
   if (failure) return <FailureNotice error={failure.error} onRetry={requestOpeningReply} />;
   return (
     <BlockButton
