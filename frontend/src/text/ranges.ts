@@ -56,3 +56,8 @@ export function splitByRanges(sentence: string, ranges: readonly TextRange[]): T
   appendPart(sentence.length, false);
   return parts;
 }
+
+/** Some voices read an ellipsis aloud, and all of them pause at a comma. */
+export function formatSpokenSurface(surface: string): string {
+  return surface.replaceAll(GAP_SEPARATOR, ', ');
+}

@@ -16,7 +16,7 @@ import { ItemEntry } from '@/features/dictionary/ItemEntry';
 import { useRepository } from '@/features/directions/activeDirection';
 import { useVisitEvents } from '@/features/review/useVisitEvents';
 import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
-import { GAP_SEPARATOR } from '@/text/ranges';
+import { formatSpokenSurface } from '@/text/ranges';
 
 import { type EditableField, ItemFieldSheet } from './ItemFieldSheet';
 import { ItemHeading } from './ItemHeading';
@@ -69,8 +69,7 @@ function WordDetail({ item, isFromReview }: { item: Item; isFromReview: boolean 
 
   function handleSpeak() {
     logVisitEvent('pronounce');
-    // Some voices read an ellipsis aloud, and all of them pause at a comma.
-    void speakText(item.surface.replaceAll(GAP_SEPARATOR, ', '));
+    void speakText(formatSpokenSurface(item.surface));
   }
 
   function handlePlaySentence(source: SentenceSource) {

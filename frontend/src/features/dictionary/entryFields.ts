@@ -2,7 +2,7 @@ import type { DictionaryEntry } from '@phrasefinch/contract/dictionary';
 import { isSpacedLanguage, type Language } from '@phrasefinch/contract/languages';
 
 import { createMatchKey } from '@/text/matchKey';
-import { GAP_SEPARATOR } from '@/text/ranges';
+import { formatSpokenSurface } from '@/text/ranges';
 
 /** What an item takes from a dictionary entry. */
 export interface EntryFields {
@@ -43,6 +43,5 @@ export function getSpokenText(
   language: Language,
 ): string {
   const text = (language === 'ja' && entry?.reading) || (entry?.headword ?? surface);
-  // Some voices read an ellipsis aloud, and all of them pause at a comma.
-  return text.replaceAll(GAP_SEPARATOR, ', ');
+  return formatSpokenSurface(text);
 }

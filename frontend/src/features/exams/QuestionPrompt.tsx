@@ -11,6 +11,7 @@ import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import type { Question } from '@/database/schema/exams';
 import { useSentencePlayback } from '@/features/audio/useSentencePlayback';
 import { useDirection } from '@/features/directions/activeDirection';
+import { formatSpokenSurface } from '@/text/ranges';
 import { spacing } from '@/theme/metrics';
 
 import { findBlanks } from './questions/prompts';
@@ -91,7 +92,7 @@ function ListeningPrompt({ question, onSkip }: QuestionPromptProps) {
   const isWordOnly = question.prompt === '';
 
   function playQuestion() {
-    void (isWordOnly ? speakText(question.surface) : playSentence(question));
+    void (isWordOnly ? speakText(formatSpokenSurface(question.surface)) : playSentence(question));
   }
 
   const playOnArrival = useEffectEvent(playQuestion);
