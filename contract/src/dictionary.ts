@@ -117,7 +117,7 @@ export const dictionaryQuerySchema = z.object({
     .string()
     .max(MAX_FOLLOWING_TEXT_LENGTH)
     .default('')
-    .describe('The rest of the sentence, from the character right after headword, untrimmed.'),
+    .describe('The rest of the sentence after headword. The space between them is optional.'),
 });
 export type DictionaryQuery = z.infer<typeof dictionaryQuerySchema>;
 

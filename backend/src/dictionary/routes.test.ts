@@ -179,6 +179,8 @@ describe('GET /dict', () => {
 describe('the phrase that starts at the headword', () => {
   it.each<[Language, string, string, string, string[]]>([
     ['en', 'made', ' do with less.', 'make do with', [' do with']],
+    ['en', 'made', 'do with less.', 'make do with', ['do with']],
+    ['en', 'called', 'it off', 'call off', ['off']],
     ['en', 'called', ' it off at noon', 'call off', ['off']],
     ['en', 'called', ' the whole trip off.', 'call off', ['off']],
     ['en', 'took', ' his age into account', 'take sth into account', ['into account']],
@@ -188,6 +190,7 @@ describe('the phrase that starts at the headword', () => {
     ['de', 'gibt', ' sein ganzes Geld aus.', 'ausgeben', ['aus']],
     ['ja', '気', 'をつけてください', '気をつける', ['をつけて']],
     ['ko', '마음에', ' 들어요', '마음에 들다', [' 들어요']],
+    ['ko', '마음에', '들어요', '마음에 들다', ['들어요']],
     ['zh-Hant', '莫名', '其妙的事', '莫名其妙', ['其妙']],
   ])(
     'is found for %s %s%s',

@@ -3,6 +3,7 @@ import type {
   DictionaryQuery,
   DictionaryResponse,
 } from '@phrasefinch/contract/dictionary';
+import { isSpacedLanguage } from '@phrasefinch/contract/languages';
 import type { LRUCache } from 'lru-cache';
 
 import type { Analysis, Candidate } from './analysis';
@@ -16,6 +17,13 @@ const MAX_ENTRY_COUNT = 4;
 
 /** A word's entries, best first. The phrase depends on the sentence, so it is not cached. */
 export type EntryCache = LRUCache<string, DictionaryEntry[]>;
+
+/** Returns the space that a client left out, as in headword "make" and followingText "do with". */
+function getMissingSeparator({ lang, headword, followingText }: DictionaryQuery): string {
+  const areWordsJoined =
+    /[\p{L}\p{M}\p{N}]$/u.test(headword) && /^[\p{L}\p{N}]/u.test(followingText);
+  return isSpacedLanguage(lang) && areWordsJoined ? ' ' : '';
+}
 
 async function searchAnalysis(
   database: PooledDatabase,
@@ -56,7 +64,8 @@ export async function lookUpWord(
   cache?: EntryCache,
 ): Promise<DictionaryResponse | undefined> {
   const { lang, baseLang, headword } = query;
-  const analysis = await analyzeText(lang, headword, query.followingText);
+  const separator = getMissingSeparator(query);
+  const analysis = await analyzeText(lang, headword, separator + query.followingText);
   const { candidates } = analysis;
   const cacheKey = JSON.stringify([lang, baseLang, headword, candidates]);
   let entries = cache?.get(cacheKey);
@@ -66,7 +75,7 @@ export async function lookUpWord(
     query,
     entries ? { ...analysis, candidates: [] } : analysis,
   );
-  const { headwordMatches, longestPhrase } = findPhrases(matches, analysis, headword);
+  const { headwordMatches, longestPhrase } = findPhrases(matches, analysis, headword + separator);
   if (!entries) {
     const wordMatches = matches.filter((match) => candidates.some(({ key }) => key === match.key));
     entries = createEntries([...wordMatches, ...headwordMatches], candidates, query);
