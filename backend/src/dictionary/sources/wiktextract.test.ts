@@ -87,3 +87,23 @@ it('names a line that is not JSON', async () => {
     'Line 2 is not',
   );
 });
+
+it('names a line whose lang_code is not a string', async () => {
+  expect(await readRecord({ lang_code: ['es'] }).catch(describeError)).toMatch(
+    /Line 1 is not a Wiktextract record.*lang_code/s,
+  );
+});
+
+it('ignores the case of lang_code and spaces around it', async () => {
+  expect(await readRecord({ lang_code: ' ES' })).toMatchObject([{ lang: 'es' }]);
+});
+
+it('skips a redirect, which has no lang_code', async () => {
+  expect(await readFixture('wiktionary', '{"title":"Ir","redirect":"ir"}', 'en')).toEqual([]);
+});
+
+it('scores a short adverb above a noun of the same spelling', async () => {
+  const [adverb] = await readRecord({ lang_code: 'fr', word: 'pas', pos: 'adv' });
+  const [noun] = await readRecord({ lang_code: 'fr', word: 'pas', pos: 'noun' });
+  expect([adverb?.score, noun?.score]).toEqual([76, 33]);
+});

@@ -9,6 +9,7 @@ import { findReading, listTableForms } from './wiktextractForms';
 import {
   type WiktextractSense,
   type WiktextractRecord,
+  wiktextractLanguageSchema,
   wiktextractRecordSchema,
 } from './wiktextractRecord';
 import { calculateFormPenalty, estimateScore, isUncommon } from './wiktextractScores';
@@ -125,12 +126,18 @@ function createEntry(record: WiktextractRecord, lang: Language, glossLang: Langu
   return { lang, glossLang, headword, reading, score: estimateScore(record), senses, forms };
 }
 
-function parseLine(line: string, lineNumber: number): { lang_code?: unknown } | null {
+function parseLine(line: string, lineNumber: number): unknown {
   try {
-    return JSON.parse(line) as { lang_code?: unknown } | null;
+    return JSON.parse(line);
   } catch (cause) {
     throw new Error(`Line ${lineNumber} is not one JSON object`, { cause });
   }
+}
+
+function parseRecord<Fields>(schema: z.ZodType<Fields>, json: unknown, lineNumber: number): Fields {
+  const { data, error } = schema.safeParse(json);
+  if (!error) return data;
+  throw new Error(`Line ${lineNumber} is not a Wiktextract record: ${z.prettifyError(error)}`);
 }
 
 /** Reads the words of every supported language in one Wiktionary edition's JSON Lines. */
@@ -147,11 +154,10 @@ export async function* readWiktextract(
   }
   for await (const { line, lineNumber } of readLines(location)) {
     const json = parseLine(line, lineNumber);
-    const languages = findLanguages(json?.lang_code);
+    const { lang_code: languageCode } = parseRecord(wiktextractLanguageSchema, json, lineNumber);
+    const languages = findLanguages(languageCode);
     if (languages.length === 0) continue;
-    const { data: record, error } = wiktextractRecordSchema.safeParse(json);
-    if (error)
-      throw new Error(`Line ${lineNumber} is not a Wiktextract record: ${z.prettifyError(error)}`);
+    const record = parseRecord(wiktextractRecordSchema, json, lineNumber);
     if (record.pos === 'romanization') continue;
     for (const lang of languages) yield createEntry(record, lang, glossLang);
   }

@@ -3,6 +3,11 @@ import { z } from 'zod';
 const tagsSchema = z.array(z.string()).default([]);
 const linksSchema = z.array(z.object({ word: z.string().default('') })).default([]);
 
+/** Read first, since most records of a full dump are in other languages. A redirect has no code. */
+export const wiktextractLanguageSchema = z.object({
+  lang_code: z.string().trim().toLowerCase().nullish(),
+});
+
 /** The fields that the importer reads. Editions differ, so all but the word are optional. */
 export const wiktextractRecordSchema = z.object({
   word: z.string(),
