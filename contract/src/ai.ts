@@ -41,7 +41,6 @@ export const aiStatusSchema = aiUsageSchema.extend({
 export type AiStatus = z.infer<typeof aiStatusSchema>;
 
 const languagePairSchema = z.object({ baseLang: languageSchema, targetLang: languageSchema });
-export type LanguagePair = z.infer<typeof languagePairSchema>;
 
 const surfaceSchema = z.string().trim().min(1).max(MAX_AI_SURFACE_LENGTH);
 const sentenceSchema = z.string().max(MAX_AI_SENTENCE_LENGTH);
@@ -98,7 +97,11 @@ export const aiStreamEventSchema = z.discriminatedUnion('event', [
 ]);
 export type AiStreamEvent = z.infer<typeof aiStreamEventSchema>;
 
-export const extractionRequestSchema = languagePairSchema.extend({
+export const extractionRequestSchema = z.object({
+  baseLang: languageSchema.default('en').describe('The language of the meanings.'),
+  targetLang: languageSchema
+    .optional()
+    .describe('The language to read. By default, the main language of the image.'),
   image: z
     .string()
     .min(1)

@@ -19,7 +19,7 @@ const promptDataSchema = z.object({
   task: z.enum([...AI_PRACTICE_MODES, 'sentence', 'meaning', 'extraction', 'questions']),
   style: aiStyleSchema.default('fast'),
   baseLang: languageSchema,
-  targetLang: languageSchema,
+  targetLang: languageSchema.default('en'),
   sentence: z.string().default(''),
   word: z.string().default(''),
   items: z

@@ -31,6 +31,12 @@ describe('POST /ai/extract', () => {
     });
   });
 
+  it('accepts an image without languages', async () => {
+    context.model.setScript(sendTokens([REPLY]));
+    const response = await context.client.sendRequest('/ai/extract', { image: PNG_BASE64 });
+    expect(await response.json()).toMatchObject({ words: [{ surface: 'ripe' }] });
+  });
+
   it('sends the image to the vision model as a data URL', async () => {
     await extractWithReply(REPLY);
     expect(JSON.parse(context.model.requests[0]?.body ?? '')).toMatchObject({

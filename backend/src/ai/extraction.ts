@@ -38,7 +38,7 @@ export async function createImageDataUrl(base64: string): Promise<string> {
 /** Keeps the first occurrence of each proposed word that is a span of its sentence. */
 export function parseExtraction(
   entries: unknown[],
-  language: Language,
+  language: Language | undefined,
 ): Pick<Extraction, 'sentences' | 'words'> {
   const sentences = parseValidEntries(entries, sentenceSchema);
   if (entries.length > 0 && sentences.length === 0) {
