@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import type { ReceiptVerifier } from './receiptVerifier';
 import { registerBillingRoutes } from './routes';
 import { createFakeReceipt, createFakeReceiptVerifier } from '../../../dev/fakeReceipts';
+import { accounts } from '../accounts/schema';
 import { createTestServer, type TestServer } from '../testing/testServer';
 
 let api: TestServer;
@@ -95,6 +97,16 @@ describe('POST /billing/receipt', () => {
     const owners = await Promise.all([1, 2, 3, 4].map(() => api.createAccount()));
     const responses = await Promise.all(owners.map((owner) => postReceipt('2027-02-11', owner)));
     expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([200, 409, 409, 409]);
+  });
+
+  it('answers 401 when the account is deleted during the request', async () => {
+    receiptVerifier = {
+      verifyReceipt: async () => {
+        await api.database.delete(accounts).where(eq(accounts.id, account.id));
+        return { subscriptionId, expiresAt: new Date('2027-02-01T00:00:00Z') };
+      },
+    };
+    expect((await postBody({ receipt: 'receipt' })).statusCode).toBe(401);
   });
 
   it('answers 503 when the store is unreachable', async () => {

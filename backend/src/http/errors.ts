@@ -5,7 +5,7 @@ import {
 } from '@phrasefinch/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { isDatabaseUnavailable } from '../database/errors';
+import { isAccountMissing, isDatabaseUnavailable } from '../database/errors';
 
 export class HttpError extends Error {
   readonly code: ErrorCode;
@@ -22,6 +22,9 @@ export class HttpError extends Error {
 function createErrorResponse(error: FastifyError | HttpError): ErrorResponse {
   if (error instanceof HttpError) {
     return { code: error.code, message: error.message, resetAt: error.resetAt?.toISOString() };
+  }
+  if (isAccountMissing(error)) {
+    return { code: 'unauthorized', message: 'The account no longer exists' };
   }
   if (isDatabaseUnavailable(error)) {
     return { code: 'serviceUnavailable', message: 'The database is unavailable' };
