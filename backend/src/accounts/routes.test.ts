@@ -4,14 +4,14 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { accounts } from './schema';
+import { usageCounters } from '../ai/schema';
+import { PNG_BASE64 } from '../ai/testing/mediaFixtures';
+import { subscriptions } from '../billing/schema';
 import { createTestApp, type TestApp } from '../testing/testApp';
 
 type Headers = Record<string, string>;
 
-const PNG_BYTES = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
-  'base64',
-);
+const PNG_BYTES = Buffer.from(PNG_BASE64, 'base64');
 
 let app: TestApp;
 
@@ -114,6 +114,19 @@ describe('DELETE /account', () => {
     expect(await findTablesContaining(account.authSubject)).toEqual(['accounts', 'sign_in_codes']);
     await deleteAccount(headers);
     expect(await findTablesContaining(account.authSubject)).toEqual([]);
+  });
+
+  it('leaves no row with its id', async () => {
+    const { headers, account } = await app.signIn();
+    const accountId = account.id;
+    const expiresAt = new Date('2027-02-01T00:00:00Z');
+    await uploadImage(headers);
+    await app.database.insert(subscriptions).values({ id: 'subscription', accountId, expiresAt });
+    await app.database
+      .insert(usageCounters)
+      .values({ accountId, day: '2027-01-31', aiRequests: 1, resetAt: expiresAt, timeZone: 'UTC' });
+    await deleteAccount(headers);
+    expect(await findTablesContaining(accountId)).toEqual([]);
   });
 
   it("deletes its media files and no other account's", async () => {

@@ -1,9 +1,12 @@
+import { Readable } from 'node:stream';
+
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { aiConfigSchema } from './config';
 import { createModelClient } from './modelClient';
 import { createAiTestContext } from './testing/aiTestContext';
 import { type AiTestServer, readFailure, startAiTestServer } from './testing/aiTestServer';
+import { sendJson } from './testing/scriptedModelServer';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -24,6 +27,25 @@ describe('credentials', () => {
 
   it('sends AI_API_KEY as a bearer token', async () => {
     expect((await getSentHeaders({ AI_API_KEY: 'key' }))?.authorization).toBe('Bearer key');
+  });
+
+  it('does not send AI_API_KEY to a separate transcription server', async () => {
+    context.model.setScript(sendJson(200, { segments: [] }));
+    const { transcriptionModel } = createModelClient(
+      aiConfigSchema.parse({
+        AI_BASE_URL: `${context.model.baseUrl}/chat-server`,
+        AI_MODEL: 'model',
+        AI_API_KEY: 'key',
+        AI_TRANSCRIPTION_BASE_URL: context.model.baseUrl,
+        AI_TRANSCRIPTION_MODEL: 'model',
+      }),
+    );
+    const stream = Readable.from([Buffer.from('audio')]);
+    await transcriptionModel?.transcribeRecording(
+      { stream, fileName: 'recording.wav', contentType: 'audio/wav', language: 'en' },
+      new AbortController().signal,
+    );
+    expect(context.model.requests.map(({ headers }) => headers.authorization)).toEqual([undefined]);
   });
 
   it('sends nothing from OPENAI_* variables', async () => {

@@ -28,6 +28,12 @@ const PATTERN_DRAFT = {
 describe('POST /ai/questions', () => {
   const context = createAiTestContext({});
 
+  it('counts one request against the daily limit', async () => {
+    context.model.setScript(sendTokens([JSON.stringify({ questions: [RIPE_DRAFT] })]));
+    await context.client.sendRequest('/ai/questions', REQUEST);
+    expect((await context.client.getStatus()).used).toBe(1);
+  });
+
   it('keeps the valid questions beside a malformed one', async () => {
     context.model.setScript(sendTokens([JSON.stringify({ questions: [null, PATTERN_DRAFT] })]));
     const response = await context.client.sendRequest('/ai/questions', REQUEST);

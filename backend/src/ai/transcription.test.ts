@@ -33,6 +33,12 @@ describe('POST /ai/transcribe', () => {
     });
   });
 
+  it('counts one request against the daily limit', async () => {
+    context.model.setScript(sendJson(200, { segments: [] }));
+    await transcribeFile(createWavFile(1));
+    expect((await context.client.getStatus()).used).toBe(1);
+  });
+
   it('names the file by its format', async () => {
     await transcribeFile(createWavFile(1));
     expect(context.model.requests[0]?.body).toContain('name="file"; filename="recording.wav"');

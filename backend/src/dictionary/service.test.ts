@@ -28,6 +28,15 @@ it('finds the phrase for a cached word', async () => {
   });
 });
 
+it('caches a word separately for each base language', async () => {
+  await importEntries(testServer.database, 'wiktionary', [
+    createSourceEntry('en', 'call', [], { glossLang: 'de' }),
+  ]);
+  testServer.setNow('2027-01-11T09:00:01Z');
+  await service.getEntry(QUERY);
+  expect((await service.getEntry({ ...QUERY, baseLang: 'de' })).glossLang).toBe('de');
+});
+
 it('serves a new import a second later', async () => {
   await importEntries(testServer.database, 'ecdict', [
     createSourceEntry('en', 'call', [], { reading: 'kɔːl' }),

@@ -30,6 +30,7 @@ beforeEach(async () => {
   account = await api.createAccount();
 });
 afterEach(async () => {
+  vi.useRealTimers();
   await api.close();
   await store.stop();
 });
@@ -117,6 +118,14 @@ describe('the cleanup job', () => {
 });
 
 describe('a transfer in progress', () => {
+  it('ends with 400 and leaves no file after 5 minutes without data', async () => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const upload = await startPartialUpload();
+    vi.advanceTimersByTime(5 * 60_000);
+    const { status } = await upload.getResponse();
+    expect([status, await store.listKeys()]).toEqual([400, []]);
+  });
+
   it('leaves no file when the account is deleted during an upload', async () => {
     const upload = await startPartialUpload();
     await deleteAccountMedia(api, account.id);

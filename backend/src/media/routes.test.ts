@@ -152,6 +152,12 @@ describe.each(['GET', 'HEAD', 'DELETE'])('%s /media/:key', (method) => {
 });
 
 describe('DELETE /media/:key', () => {
+  it("keeps another account's file", async () => {
+    const { body } = await api.uploadFile(await api.createAccount(), 'content');
+    await api.requestFile(account, body.remoteKey, { method: 'DELETE' });
+    expect(await store.listKeys()).toContain(body.remoteKey);
+  });
+
   it('answers 204, then 404', async () => {
     const { body } = await api.uploadFile(account, 'content');
     const firstResponse = await api.requestFile(account, body.remoteKey, { method: 'DELETE' });
