@@ -1,3 +1,5 @@
+import { tmpdir } from 'node:os';
+
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { aiStreamEventSchema } from '@phrasefinch/contract/ai';
 import { errorResponseSchema } from '@phrasefinch/contract/errors';
@@ -17,7 +19,8 @@ const PLACEHOLDER_ENVIRONMENT = {
   DATABASE_URL: 'postgres://localhost/unused',
   SMTP_URL: 'smtp://localhost',
   MAIL_FROM: 'unused@example.com',
-  MEDIA_DIRECTORY: 'unused',
+  // The store creates a missing directory, and this one exists.
+  MEDIA_DIRECTORY: tmpdir(),
 };
 
 const ERROR_RESPONSE = errorResponseSchema.meta({ id: 'Error', description: 'A failure' });
