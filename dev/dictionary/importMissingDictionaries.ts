@@ -12,6 +12,7 @@ import type { SourceEntries } from '@phrasefinch/backend/dictionary/importing/so
 import { listDictionaries } from '@phrasefinch/backend/dictionary/repository';
 import { findLanguages } from '@phrasefinch/backend/dictionary/sources/wiktextract';
 import type { Language } from '@phrasefinch/contract/languages';
+import { resolveArgumentPath } from '@phrasefinch/backend/resolveArgumentPath';
 
 interface ImportJob {
   source: ImportableSource;
@@ -115,8 +116,6 @@ export async function importMissingDictionaries(
   };
   await runJobs(PACKAGED_JOBS);
   if (dictionaryDirectory) {
-    await runJobs(
-      await listDirectoryJobs(path.resolve(process.env.INIT_CWD ?? '', dictionaryDirectory)),
-    );
+    await runJobs(await listDirectoryJobs(resolveArgumentPath(dictionaryDirectory)));
   }
 }

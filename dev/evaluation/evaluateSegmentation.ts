@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { isSpacedLanguage, LANGUAGES, type Language } from '@phrasefinch/contract/languages';
 
 import type { TextRange } from '@/text/ranges';
@@ -7,6 +5,7 @@ import { splitSentences } from '@/text/sentences';
 import { tokenizeSentence } from '@/text/tokens';
 
 import { joinJapaneseInflections, readTreebank, type TreebankSentence } from './treebank';
+import { resolveArgumentPath } from '@phrasefinch/backend/resolveArgumentPath';
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const SENTENCE_END = /[.!?…。！？]["'”’»“」』)）]*$/;
@@ -91,8 +90,7 @@ if (directoryArgument === undefined) {
   process.exit(2);
 }
 
-// npm runs scripts in the project's root, and passes the caller's directory as INIT_CWD.
-const directory = path.resolve(process.env.INIT_CWD ?? '', directoryArgument);
+const directory = resolveArgumentPath(directoryArgument);
 const scoresByLanguage: Partial<Record<Language, ReturnType<typeof evaluateLanguage>>> = {};
 for (const language of LANGUAGES) {
   scoresByLanguage[language] = evaluateLanguage(await readTreebank(directory, language), language);

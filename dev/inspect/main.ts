@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 
 import { COMMANDS } from './commands';
+import { resolveArgumentPath } from '@phrasefinch/backend/resolveArgumentPath';
 
 const USAGE = [
   'Usage:',
@@ -20,8 +20,7 @@ async function runCommand([commandName = '', ...parameters]: string[]): Promise<
       `${commandName} takes ${expectedCount} arguments, received ${parameters.length}.\n${USAGE}`,
     );
   }
-  // npm runs scripts in the project's root, and passes the caller's directory as INIT_CWD.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', ...parameters.slice(-1));
+  const filePath = resolveArgumentPath(parameters.at(-1) ?? '');
   return command.run(await readFile(filePath), parameters);
 }
 

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
-import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { resolveArgumentPath } from '../../backend/src/resolveArgumentPath';
 
 const PLAYWRIGHT_CLI_PATH = createRequire(import.meta.url).resolve('@playwright/test/cli');
 const CONFIG_PATH = fileURLToPath(new URL('playwright.config.ts', import.meta.url));
@@ -12,8 +12,7 @@ if (!outputDirectory) {
   process.exit(2);
 }
 
-// npm runs scripts in the repository's root, and INIT_CWD is where the command was typed.
-const SCREENSHOT_DIRECTORY = path.resolve(process.env.INIT_CWD ?? '.', outputDirectory);
+const SCREENSHOT_DIRECTORY = resolveArgumentPath(outputDirectory);
 const { status } = spawnSync(
   process.execPath,
   [PLAYWRIGHT_CLI_PATH, 'test', '--config', CONFIG_PATH, ...playwrightArguments],

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { DrizzleQueryError } from 'drizzle-orm';
@@ -8,6 +7,7 @@ import { IMPORTABLE_SOURCES, type ImportableSource, readSource } from './readSou
 import type { SourceEntries } from './sourceEntry';
 import { connectDatabase, type Database, type PooledDatabase } from '../../database/connection';
 import { migrateDatabase } from '../../database/migrate';
+import { resolveArgumentPath } from '../../resolveArgumentPath';
 
 const USAGE = `Usage: npm run dict:import -- <${IMPORTABLE_SOURCES.join('|')}> [file, directory or URL] [--edition <code>]`;
 const PROGRESS_INTERVAL_MS = 5_000;
@@ -65,11 +65,10 @@ function parseArguments(commandArguments: string[]) {
   const sourceName = name?.toLowerCase().replace('wiktextract', 'wiktionary');
   const source = IMPORTABLE_SOURCES.find((candidate) => candidate === sourceName);
   if (!source || extraArguments.length > 0) throw new Error(USAGE);
-  // npm runs a script in the project's root, and records where it was called in INIT_CWD.
   const isPath = location !== undefined && !URL.canParse(location);
   return {
     source,
-    location: isPath ? path.resolve(process.env.INIT_CWD ?? '', location) : location,
+    location: isPath ? resolveArgumentPath(location) : location,
     edition: values.edition,
   };
 }
