@@ -1,18 +1,15 @@
 import {
-  createDirection,
   executeSql,
   expect,
   getLatestCode,
   setBackendReachable,
   signIn,
+  signInWithDirection,
   test,
 } from './support';
 import { openSetting, signOut } from './support/settings';
 
-test.beforeEach(async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
-});
+test.beforeEach(({ page }) => signInWithDirection(page));
 
 test('a signed-in learner starts with the server down', async ({ page }) => {
   await setBackendReachable(page, false);

@@ -1,39 +1,27 @@
-import type { Page } from '@playwright/test';
-
-import { executeSql, expect, setBackendReachable, setDevState, test } from './support';
+import {
+  executeSql,
+  expect,
+  getButton,
+  recordPostBodies,
+  setBackendReachable,
+  setDevState,
+  signInWithDirection,
+  test,
+} from './support';
 import {
   choosePracticeOption,
   insertPracticeItems,
   openAiPractice,
   openAiTab,
+  openExplanation,
   openSampleText,
-  openSentenceDetail,
   sendMessage,
-  startLearningEnglish,
   waitForCompleteReplies,
 } from './support/ai';
+import { completePurchase } from './support/billing';
 
 const TRANSLATION = '所以我只好將就住在麵包店樓上的房間。';
 const EXPLANATION_END = '而不是自己的選擇。';
-
-/** Returns an array that receives the body of every stream request from now on. */
-function recordStreamRequests(page: Page) {
-  const bodies: { context: { items: unknown[] } }[] = [];
-  page.on('request', (request) => {
-    if (request.method() === 'POST' && request.url().endsWith('/ai/stream'))
-      bodies.push(request.postDataJSON());
-  });
-  return bodies;
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function subscribe(page: Page): Promise<void> {
-  await getButton(page, 'Subscribe').tap();
-  await getButton(page, 'Continue').tap();
-}
 
 test.describe('Sentence Detail', () => {
   test.beforeEach(({ page }) => openSampleText(page));
@@ -50,7 +38,7 @@ test.describe('Sentence Detail', () => {
       });
       return texts;
     });
-    await openSentenceDetail(page);
+    await openExplanation(page);
     await expect(page.getByText(EXPLANATION_END)).toBeVisible();
     const partialTexts = (await snapshots.jsonValue()).filter(
       (text) => text.includes('所以') && !text.includes(EXPLANATION_END),
@@ -64,19 +52,19 @@ test.describe('Sentence Detail', () => {
   });
 
   test('reopens a stored explanation and its follow-up with no request', async ({ page }) => {
-    await openSentenceDetail(page);
+    await openExplanation(page);
     await sendMessage(page, 'Can I use it with people?');
     await waitForCompleteReplies(page, 2);
     await getButton(page, 'Back').tap();
-    const requests = recordStreamRequests(page);
-    await openSentenceDetail(page);
+    const requests = recordPostBodies(page, '/ai/stream');
+    await openExplanation(page);
     await expect(page.getByText(TRANSLATION)).toBeVisible();
     await expect(page.getByText('Can I use it with people?')).toBeVisible();
     expect(requests).toEqual([]);
   });
 
   test('finishes an explanation whose screen has closed', async ({ page }) => {
-    await openSentenceDetail(page);
+    await openExplanation(page);
     await getButton(page, 'Back').tap();
     await expect
       .poll(() => executeSql(page, 'SELECT status FROM ai_messages'))
@@ -85,7 +73,7 @@ test.describe('Sentence Detail', () => {
 
   test('keeps the partial text after a stream error, and retries', async ({ page }) => {
     await setDevState(page, { aiOutcome: 'midStreamError' });
-    await openSentenceDetail(page);
+    await openExplanation(page);
     await expect(page.getByRole('alert')).toContainText('The AI couldn’t finish its answer.');
     await expect(page.getByText(TRANSLATION)).toBeVisible();
     await setDevState(page, { aiOutcome: 'normal' });
@@ -95,15 +83,15 @@ test.describe('Sentence Detail', () => {
 
   test('shows the reset time at the limit, and explains after a purchase', async ({ page }) => {
     await setDevState(page, { aiOutcome: 'dailyLimit' });
-    await openSentenceDetail(page);
+    await openExplanation(page);
     await expect(page.getByText(/More arrive at 12:00\sAM/)).toBeVisible();
     await getButton(page, 'Get more with Plus').tap();
-    await subscribe(page);
+    await completePurchase(page);
     await expect(page.getByText(EXPLANATION_END)).toBeVisible();
   });
 
   test('offers an AI meaning for a word with no entry', async ({ page }) => {
-    await openSentenceDetail(page);
+    await openExplanation(page);
     await getButton(page, 'above').tap();
     await getButton(page, 'Ask AI for the meaning here').tap();
     await expect(page.getByText('AI meaning in this sentence')).toBeVisible();
@@ -111,7 +99,7 @@ test.describe('Sentence Detail', () => {
 
   test('keeps tokens tappable offline', async ({ page }) => {
     await setBackendReachable(page, false);
-    await openSentenceDetail(page);
+    await openExplanation(page);
     await expect(page.getByText('Needs connection')).toBeVisible();
     await getButton(page, 'bakery').tap();
     await expect(getButton(page, 'Save to bank')).toBeVisible();
@@ -121,7 +109,7 @@ test.describe('Sentence Detail', () => {
 test('acceptance 10: offline, AI Practice needs a connection and the bank works', async ({
   page,
 }) => {
-  await startLearningEnglish(page);
+  await signInWithDirection(page);
   await insertPracticeItems(page);
   await setBackendReachable(page, false);
   await openAiTab(page);
@@ -151,7 +139,7 @@ test.describe('AI Practice', () => {
   test('sends the blocked message after a purchase', async ({ page }) => {
     await setDevState(page, { aiOutcome: 'dailyLimit' });
     await sendMessage(page, 'My flight was called off.');
-    await subscribe(page);
+    await completePurchase(page);
     await waitForCompleteReplies(page, 1);
     expect(await executeSql(page, "SELECT text FROM ai_messages WHERE role = 'user'")).toEqual([
       ['My flight was called off.'],
@@ -171,7 +159,7 @@ test.describe('AI Practice', () => {
   });
 
   test('counts no request for opening the modes', async ({ page }) => {
-    const requests = recordStreamRequests(page);
+    const requests = recordPostBodies(page, '/ai/stream');
     await page.getByRole('radio', { name: 'Rewrite' }).tap();
     await getButton(page, 'Start rewriting').waitFor();
     await expect(page.getByText('20 of 20 requests left today')).toBeVisible();
@@ -229,7 +217,7 @@ test.describe('AI Practice', () => {
     await expect(page.getByRole('checkbox')).toHaveCount(1);
     await page.getByRole('checkbox').tap();
     await getButton(page, 'Practise these').tap();
-    const requests = recordStreamRequests(page);
+    const requests = recordPostBodies<{ context: { items: unknown[] } }>(page, '/ai/stream');
     await getButton(page, 'Start talking').tap();
     await expect
       .poll(() => requests[0]?.context.items)

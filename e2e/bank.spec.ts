@@ -1,14 +1,21 @@
 import type { Page } from '@playwright/test';
 
-import { createDirection, executeSql, expect, getSpokenUtterances, signIn, test } from './support';
+import {
+  executeSql,
+  expect,
+  getButton,
+  getSpokenUtterances,
+  scrollUntilVisible,
+  signInWithDirection,
+  test,
+} from './support';
 import { addTextMaterial } from './support/materials';
 import { getBankRow, getSentence, leavePlayerForWordBank, saveSpan } from './support/saving';
 
 const FERRY = 'The ferry was called off at the café.';
 
 async function openBank(page: Page): Promise<void> {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
+  await signInWithDirection(page);
   await addTextMaterial(page, 'The island', FERRY);
   await saveSpan(page, FERRY, 'called', 'off');
   await saveSpan(page, FERRY, 'café');
@@ -27,9 +34,9 @@ test('the list shows an edited meaning', async ({ page }) => {
   await getBankRow(page, 'called off').tap();
   await page.getByRole('button', { name: /^Meaning/ }).tap();
   await page.getByRole('textbox', { name: 'Meaning' }).fill('停駛');
-  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await getButton(page, 'Save').tap();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await getButton(page, 'Back').tap();
   await expect(getBankRow(page, 'called off')).toContainText('停駛');
 });
 
@@ -72,8 +79,5 @@ test('the list loads further pages as it scrolls', async ({ page }) => {
   await page.reload();
   await page.getByRole('tab', { name: 'Word Bank' }).tap();
   await getBankRow(page, 'phrase 102').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 1_500);
-    await expect(getBankRow(page, 'phrase 220')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await scrollUntilVisible(page, getBankRow(page, 'phrase 220'));
 });

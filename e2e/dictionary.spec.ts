@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import {
+  closeSheet,
   executeSql,
   expect,
   getSpokenUtterances,
   setBackendReachable,
   signIn,
+  tapControl,
   test,
 } from './support';
 import {
@@ -14,7 +16,6 @@ import {
   serveLongEntry,
   startWithText,
 } from './support/dictionary';
-import { closeSheet, tapControl } from './support/player';
 import { saveSpan } from './support/saving';
 
 const SENTENCE = 'We had to make do with a room above the bakery.';

@@ -2,14 +2,14 @@ import type { Page } from '@playwright/test';
 
 import {
   advanceClock,
-  createDirection,
   DAY_MS,
   executeSql,
   expect,
+  getButton,
   getSpokenUtterances,
   setBackendReachable,
   setDevState,
-  signIn,
+  signInWithDirection,
   swipe,
   test,
 } from './support';
@@ -17,7 +17,6 @@ import {
   answerQuestion,
   findOpenQuestion,
   finishExam,
-  getButton,
   leaveExam,
   openExamsTab,
   pickWheelValue,
@@ -35,8 +34,7 @@ const SENTENCES = [
 
 /** None of the items is due. */
 async function openExamsWithItems(page: Page, itemCount = SENTENCES.length): Promise<void> {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
+  await signInWithDirection(page);
   await insertItems(
     page,
     SENTENCES.slice(0, itemCount).map((sentence) => ({ sentence, dueInDays: 5 })),

@@ -1,11 +1,11 @@
 import {
-  createDirection,
   executeSql,
   expect,
+  getButton,
   longPress,
   setBackendReachable,
   setDevState,
-  signIn,
+  signInWithDirection,
   test,
 } from './support';
 import { choosePhoto, findWords } from './support/images';
@@ -15,8 +15,7 @@ const SAVED_CONTEXTS_SQL =
   'SELECT surface, sentence FROM items JOIN contexts ON item_id = items.id WHERE segment_id IS NOT NULL';
 
 test.beforeEach(async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
+  await signInWithDirection(page);
   await choosePhoto(page);
 });
 
@@ -37,7 +36,7 @@ test('a corrected spelling is saved in the word and its sentence', async ({ page
   await longPress(page, page.getByRole('checkbox', { name: 'stall' }));
   await page.getByRole('button', { name: 'Fix the spelling' }).tap();
   await page.getByRole('textbox', { name: 'Spelling' }).fill('shop');
-  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await getButton(page, 'Save').tap();
   await page.getByRole('button', { name: 'Save 1 and open' }).tap();
   await page.getByRole('heading', { name: 'Textbook, unit 4' }).waitFor();
   expect(await executeSql(page, SAVED_CONTEXTS_SQL)).toEqual([

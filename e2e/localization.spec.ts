@@ -1,13 +1,13 @@
 import {
   advanceClock,
-  createDirection,
   DAY_MS,
   expect,
+  getButton,
   longPressAndDrag,
   signIn,
+  signInWithDirection,
   test,
 } from './support';
-import { getButton } from './support/exams';
 import { getWord } from './support/saving';
 import { openSetting } from './support/settings';
 
@@ -65,8 +65,7 @@ test.describe('on a phone set to zh-TW', () => {
 });
 
 test('the app language chosen in Settings survives a reload', async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
+  await signInWithDirection(page);
   await openSetting(page, 'App language');
   await page.getByRole('radio', { name: '简体中文' }).tap();
   await expect(page.getByRole('heading', { name: '界面语言' })).toBeVisible();

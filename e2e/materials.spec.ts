@@ -5,11 +5,16 @@ import {
   executeSql,
   expect,
   makeAccountPaid,
+  openDirectionSwitcher,
+  scrollUntilVisible,
   setBackendReachable,
   setDevState,
   signIn,
+  signInWithDirection,
+  tapControl,
   test,
 } from './support';
+import { completePurchase } from './support/billing';
 import {
   addAudioMaterial,
   addSubtitleMaterial,
@@ -21,7 +26,6 @@ import {
   SUBTITLE_FIXTURE,
   VIDEO_FIXTURE,
 } from './support/materials';
-import { tapControl } from './support/player';
 import { getSentence } from './support/saving';
 import { waitForUpload } from './support/storage';
 
@@ -52,28 +56,24 @@ test('acceptance 1: a new account sees the Direction Picker and has no materials
 
 test("acceptance 2: the list shows only the active direction's materials", async ({ page }) => {
   await makeAccountPaid(page);
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
+  await signInWithDirection(page);
   await addTextMaterial(page, 'Ferry', TEXT);
   await tapControl(page, 'Back');
-  await page.getByRole('button', { name: /^Switch direction/ }).tap();
+  await openDirectionSwitcher(page);
   await createDirection(page, 'English', '日本語');
   await addTextMaterial(page, '朝の電車', '電車が遅れました。');
   await tapControl(page, 'Back');
   await expect(getMaterialCard(page, '朝の電車')).toBeVisible();
   await expect(getMaterialCard(page, 'Ferry')).toBeHidden();
 
-  await page.getByRole('button', { name: /^Switch direction/ }).tap();
+  await openDirectionSwitcher(page);
   await page.getByRole('radio', { name: /^繁體中文 → English/ }).tap();
   await expect(getMaterialCard(page, 'Ferry')).toBeVisible();
   await expect(getMaterialCard(page, '朝の電車')).toBeHidden();
 });
 
 test.describe('in a direction', () => {
-  test.beforeEach(async ({ page }) => {
-    await signIn(page);
-    await createDirection(page, '繁體中文', 'English');
-  });
+  test.beforeEach(({ page }) => signInWithDirection(page));
 
   test('a filter chip shows only its type', async ({ page }) => {
     await insertTextMaterials(page, 1);
@@ -87,10 +87,7 @@ test.describe('in a direction', () => {
   test('scrolling reaches materials beyond the first page', async ({ page }) => {
     await insertTextMaterials(page, 65);
     await getMaterialCard(page, 'Article 65').hover();
-    await expect(async () => {
-      await page.mouse.wheel(0, 1_500);
-      await expect(getMaterialCard(page, 'Article 1')).toBeInViewport({ timeout: 300 });
-    }).toPass();
+    await scrollUntilVisible(page, getMaterialCard(page, 'Article 1'));
   });
 
   test('a material can be renamed', async ({ page }) => {
@@ -118,8 +115,7 @@ test.describe('in a direction', () => {
   }) => {
     await insertTextMaterials(page, 10);
     await tapControl(page, 'Add material');
-    await tapControl(page, 'Subscribe');
-    await tapControl(page, 'Continue');
+    await completePurchase(page);
     await expect(page.getByRole('heading', { name: 'Add material' })).toBeVisible();
   });
 

@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { createDirection, expect, getSpokenUtterances, signIn, swipe, test } from './support';
+import {
+  closeSheet,
+  expect,
+  getButton,
+  getSpokenUtterances,
+  signInWithDirection,
+  swipe,
+  tapControl,
+  test,
+} from './support';
 import {
   addAudioMaterial,
   addSubtitleMaterial,
@@ -9,13 +18,11 @@ import {
   getMaterialCard,
 } from './support/materials';
 import {
-  closeSheet,
   denyMicrophone,
   getCurrentLine,
   openPlaybackOptions,
   recordVoice,
   removeVoices,
-  tapControl,
 } from './support/player';
 
 const TITLE = 'The Island Bakery';
@@ -37,7 +44,7 @@ function getSlider(page: Page) {
 }
 
 function getPlayButton(page: Page) {
-  return page.getByRole('button', { name: 'Play', exact: true });
+  return getButton(page, 'Play');
 }
 
 async function listSpokenTexts(page: Page): Promise<string[]> {
@@ -54,10 +61,7 @@ async function reopenMaterial(page: Page): Promise<void> {
   await getMaterialCard(page, TITLE).last().tap();
 }
 
-test.beforeEach(async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
-});
+test.beforeEach(({ page }) => signInWithDirection(page));
 
 test.describe('video', () => {
   test.beforeEach(async ({ page }) => {
@@ -198,7 +202,7 @@ test.describe('speech', () => {
   test('the list follows the current line', async ({ page }) => {
     await addTextMaterial(page, TITLE, LONG_TEXT);
     await tapControl(page, 'Play');
-    await expect(page.getByRole('button', { name: 'Play line 13', exact: true })).toBeInViewport({
+    await expect(getButton(page, 'Play line 13')).toBeInViewport({
       timeout: 30_000,
     });
   });

@@ -1,4 +1,4 @@
-import { advanceClock, createDirection, DAY_MS, expect, signIn, test } from './support';
+import { advanceClock, DAY_MS, expect, signInWithDirection, test } from './support';
 import {
   finishCard,
   insertExamScores,
@@ -10,10 +10,7 @@ import { openSetting } from './support/settings';
 
 const PHRASE = { sentence: 'The trip was [called off].' };
 
-test.beforeEach(async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
-});
+test.beforeEach(({ page }) => signInWithDirection(page));
 
 test('reviews on two days in a row make a streak', async ({ page }) => {
   await insertItems(page, [PHRASE, { sentence: 'We took the [ferry].', dueInDays: 0.5 }]);

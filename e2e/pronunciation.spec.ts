@@ -1,5 +1,5 @@
-import { expect, getSpokenUtterances, test } from './support';
-import { denyMicrophone, removeVoices, tapControl } from './support/player';
+import { expect, getSpokenUtterances, tapControl, test } from './support';
+import { denyMicrophone, removeVoices } from './support/player';
 import { openPronunciationMap, tapSound } from './support/pronunciation';
 
 test.beforeEach(({ page }) => openPronunciationMap(page, '日本語'));

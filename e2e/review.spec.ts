@@ -2,31 +2,25 @@ import type { Page } from '@playwright/test';
 
 import {
   advanceClock,
-  createDirection,
   DAY_MS,
   executeSql,
   expect,
+  getButton,
   getSpokenUtterances,
-  signIn,
+  signInWithDirection,
   test,
 } from './support';
 import { addAudioMaterial, addTextMaterial } from './support/materials';
 import { finishCard, insertItems, openReviewTab, startReview } from './support/review';
 import { getSentence, saveSpan } from './support/saving';
+import { waitForUpload } from './support/storage';
 
 const SENTENCE = 'The ferry was called off because of the storm.';
 const PHRASE = { sentence: 'The trip was [called off].', meaning: '取消' };
 const WORD = { sentence: 'We took the [ferry] home.', meaning: '渡輪' };
 const DOUBLE_TAP_INTERVAL_MS = 120;
 
-test.beforeEach(async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
-});
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+test.beforeEach(({ page }) => signInWithDirection(page));
 
 async function readInterval(page: Page, surface: string): Promise<unknown> {
   const rows = await executeSql(page, 'SELECT interval_days FROM items WHERE surface = ?', [
@@ -110,9 +104,7 @@ test.describe('a card from an audio material', () => {
   test.beforeEach(async ({ page }) => {
     await addAudioMaterial(page, 'The Island Bakery');
     // The lines move when the upload notice goes.
-    await expect
-      .poll(() => executeSql(page, 'SELECT count(remote_key) FROM materials'))
-      .toEqual([[1]]);
+    await waitForUpload(page, 'The Island Bakery');
     await saveSpan(page, SENTENCE, 'called', 'off');
     await advanceClock(page, DAY_MS);
     await startReview(page);

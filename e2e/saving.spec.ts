@@ -1,6 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { createDirection, executeSql, expect, longPress, signIn, swipe, test } from './support';
+import {
+  executeSql,
+  expect,
+  getButton,
+  longPress,
+  scrollUntilVisible,
+  signInWithDirection,
+  swipe,
+  test,
+} from './support';
 import { addTextMaterial, getMaterialCard } from './support/materials';
 import {
   getBankRow,
@@ -20,8 +29,7 @@ const SAVED_COLOR = 'rgb(255, 243, 214)';
 const NO_COLOR = 'rgba(0, 0, 0, 0)';
 
 async function openText(page: Page, text = `${FERRY} ${PATTERN} ${MATCH}`, targetName = 'English') {
-  await signIn(page);
-  await createDirection(page, '繁體中文', targetName);
+  await signInWithDirection(page, '繁體中文', targetName);
   await addTextMaterial(page, 'The island', text);
 }
 
@@ -43,7 +51,7 @@ async function getTop(locator: Locator): Promise<number | undefined> {
 async function adjustSpan(page: Page, unitNames: string[]): Promise<void> {
   await page.getByRole('button', { name: 'Adjust' }).tap();
   for (const name of unitNames) await page.getByRole('checkbox', { name, exact: true }).tap();
-  await page.getByRole('button', { name: 'Save', exact: true }).tap();
+  await getButton(page, 'Save').tap();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -87,7 +95,7 @@ test('a mouse drag saves a span and does not open the sentence', async ({ page }
   await expect(getWord(page, FERRY, 'called')).toHaveCSS('color', 'rgb(255, 255, 255)');
   await getWord(page, FERRY, 'off').hover();
   await page.mouse.up();
-  await page.getByRole('button', { name: 'Dismiss', exact: true }).click();
+  await getButton(page, 'Dismiss').click();
   expect(await listItems(page)).toEqual([['called off', 'phrase']]);
 });
 
@@ -103,10 +111,7 @@ test('a recycled row saves from the sentence that it now shows', async ({ page }
   const sentence = 'Visitor number 119 bought ticket119 today.';
   await openText(page, `${FERRY} ${createLongText()}`);
   await getSentence(page, FERRY).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 1_500);
-    await expect(getSentence(page, sentence)).toBeInViewport({ ratio: 1, timeout: 500 });
-  }).toPass();
+  await scrollUntilVisible(page, getSentence(page, sentence), 1);
   await selectSpan(page, sentence, 'bought', 'ticket119');
   expect(await executeSql(page, 'SELECT sentence, ranges FROM contexts')).toEqual([
     [sentence, '[{"start":19,"end":35}]'],
@@ -140,7 +145,7 @@ test('Adjust replaces the span by a pattern with a gap', async ({ page }) => {
 test('a saved item is highlighted in another material until it is deleted', async ({ page }) => {
   await openText(page, FERRY);
   await saveSpan(page, FERRY, 'called', 'off');
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await getButton(page, 'Back').tap();
   await addTextMaterial(page, 'The match', MATCH);
   await expect(getWord(page, MATCH, 'off')).toHaveCSS('background-color', SAVED_COLOR);
 
@@ -148,7 +153,7 @@ test('a saved item is highlighted in another material until it is deleted', asyn
   await getBankRow(page, 'called off').tap();
   await page.getByRole('button', { name: 'Options' }).tap();
   await page.getByRole('button', { name: 'Delete from word bank' }).tap();
-  await page.getByRole('button', { name: 'Delete', exact: true }).tap();
+  await getButton(page, 'Delete').tap();
   await page.getByRole('tab', { name: 'Materials' }).tap();
   await getMaterialCard(page, 'The match').last().tap();
   await expect(getWord(page, MATCH, 'off')).toHaveCSS('background-color', NO_COLOR);

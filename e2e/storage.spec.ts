@@ -3,8 +3,10 @@ import {
   executeSql,
   expect,
   makeAccountPaid,
+  openDirectionSwitcher,
   setBackendReachable,
-  signIn,
+  signInWithDirection,
+  tapControl,
   test,
 } from './support';
 import {
@@ -14,7 +16,6 @@ import {
   getMaterialCard,
   VIDEO_FIXTURE,
 } from './support/materials';
-import { tapControl } from './support/player';
 import { getBankRow, saveSpan } from './support/saving';
 import { deleteCachedMedia, openStorageCleanup, waitForUpload } from './support/storage';
 
@@ -22,8 +23,7 @@ const TITLE = 'The Island Bakery';
 
 test.beforeEach(async ({ page }) => {
   await makeAccountPaid(page);
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
+  await signInWithDirection(page);
 });
 
 test('acceptance 12: deleting cached media lowers the size and keeps the items', async ({
@@ -89,7 +89,7 @@ test('an upload finishes after a switch of direction, and adds nothing to the ne
   });
   await addAudioMaterial(page, TITLE);
   await tapControl(page, 'Back');
-  await page.getByRole('button', { name: /^Switch direction/ }).tap();
+  await openDirectionSwitcher(page);
   await createDirection(page, 'English', '日本語');
 
   const releaseUpload = await heldUpload;

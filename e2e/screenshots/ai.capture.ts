@@ -1,13 +1,12 @@
-import { setBackendReachable, setDevState, test } from '../support';
 import { captureScreen } from './captureScreen';
+import { setBackendReachable, setDevState, signInWithDirection, test } from '../support';
 import {
   choosePracticeOption,
   openAiPractice,
   openAiTab,
+  openExplanation,
   openSampleText,
-  openSentenceDetail,
   sendMessage,
-  startLearningEnglish,
   waitForCompleteReplies,
 } from '../support/ai';
 
@@ -44,7 +43,7 @@ test('AI practice', async ({ page }) => {
 });
 
 test('AI practice states', async ({ page }) => {
-  await startLearningEnglish(page);
+  await signInWithDirection(page);
   await openAiTab(page);
   await page.getByText('Save a few words first').waitFor();
   await captureScreen(page, 'ai-empty');
@@ -58,7 +57,7 @@ test('AI practice states', async ({ page }) => {
 
 test('sentence detail', async ({ page }) => {
   await openSampleText(page);
-  await openSentenceDetail(page);
+  await openExplanation(page);
   await waitForCompleteReplies(page, 1);
   await captureScreen(page, 'sentence-detail', { isMain: true });
 
@@ -71,7 +70,7 @@ test('sentence detail', async ({ page }) => {
   await page.getByRole('button', { name: 'Back' }).tap();
 
   await setDevState(page, { aiOutcome: 'dailyLimit' });
-  await openSentenceDetail(page, 'Nobody there was in a hurry.');
+  await openExplanation(page, 'Nobody there was in a hurry.');
   await page.getByRole('button', { name: 'Get more with Plus' }).waitFor();
   await captureScreen(page, 'sentence-limit');
 });

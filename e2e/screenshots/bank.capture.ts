@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createDirection, DAY_MS, executeSql, signIn, test } from '../support';
 import { captureScreen } from './captureScreen';
+import { DAY_MS, executeSql, signInWithDirection, test } from '../support';
 import { addSubtitleMaterial, addTextMaterial } from '../support/materials';
 import {
   getBankRow,
@@ -54,8 +54,7 @@ async function addLearningHistory(page: Page): Promise<void> {
 }
 
 test('saving and the word bank', async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
+  await signInWithDirection(page);
   await page.getByRole('tab', { name: 'Word Bank' }).tap();
   await page.getByText('Nothing saved yet').waitFor();
   await captureScreen(page, 'bank-empty');
@@ -98,8 +97,7 @@ test('saving and the word bank', async ({ page }) => {
 });
 
 test('saving in Japanese', async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, 'English', '日本語');
+  await signInWithDirection(page, 'English', '日本語');
   await addTextMaterial(page, '雨の日', `${JAPANESE}図書館は静かで、誰もいなかった。`);
   await selectSpan(page, JAPANESE, '図書館');
   await captureScreen(page, 'span-saved-japanese');

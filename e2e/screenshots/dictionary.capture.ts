@@ -1,12 +1,11 @@
-import { setBackendReachable, signIn, test } from '../support';
 import { captureScreen } from './captureScreen';
+import { closeSheet, setBackendReachable, signIn, tapControl, test } from '../support';
 import {
   openDictionaryCard,
   openSentenceDetail,
   serveLongEntry,
   startWithText,
 } from '../support/dictionary';
-import { closeSheet, tapControl } from '../support/player';
 
 const SENTENCE = 'So I had to make do with a room above the bakery.';
 

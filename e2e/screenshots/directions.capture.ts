@@ -1,5 +1,12 @@
-import { createDirection, getLatestCode, makeAccountPaid, signIn, test } from '../support';
 import { captureScreen } from './captureScreen';
+import {
+  createDirection,
+  getLatestCode,
+  makeAccountPaid,
+  openDirectionSwitcher,
+  signIn,
+  test,
+} from '../support';
 
 test('sign-in', async ({ page }) => {
   await page.goto('/');
@@ -22,14 +29,14 @@ test('directions', async ({ page }) => {
   await captureScreen(page, 'directions-empty');
 
   await createDirection(page, 'English', '日本語');
-  await page.getByRole('button', { name: /^Switch direction/ }).tap();
+  await openDirectionSwitcher(page);
   await page.getByRole('button', { name: 'New direction' }).tap();
   await page.getByRole('radio', { name: '繁體中文' }).first().tap();
   await page.getByRole('radio', { name: 'English', exact: true }).last().tap();
   await captureScreen(page, 'direction-editor', { isMain: true });
 
   await page.getByRole('button', { name: 'Start learning English' }).tap();
-  await page.getByRole('button', { name: /^Switch direction/ }).tap();
+  await openDirectionSwitcher(page);
   await captureScreen(page, 'directions');
 
   await page.getByRole('button', { name: 'Options for English → 日本語' }).tap();

@@ -1,19 +1,18 @@
 import type { Page } from '@playwright/test';
 
+import { captureScreen } from './captureScreen';
 import {
   advanceClock,
-  createDirection,
   DAY_MS,
+  getButton,
   setBackendReachable,
   setDevState,
-  signIn,
+  signInWithDirection,
   test,
 } from '../support';
-import { captureScreen } from './captureScreen';
 import {
   answerQuestion,
   finishExam,
-  getButton,
   leaveExam,
   openExamsTab,
   selectOption,
@@ -33,8 +32,7 @@ const ITEMS = [
 ];
 
 async function openExams(page: Page, items: typeof ITEMS): Promise<void> {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
+  await signInWithDirection(page);
   await insertItems(
     page,
     items.map((item) => ({ ...item, dueInDays: 2 })),

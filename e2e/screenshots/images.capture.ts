@@ -1,12 +1,9 @@
-import { createDirection, longPress, setDevState, signIn, test } from '../support';
 import { captureScreen } from './captureScreen';
+import { longPress, setDevState, signInWithDirection, test } from '../support';
 import { choosePhoto, findWords } from '../support/images';
 import { openAddMaterial } from '../support/materials';
 
-test.beforeEach(async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
-});
+test.beforeEach(({ page }) => signInWithDirection(page));
 
 test('image form', async ({ page }) => {
   await openAddMaterial(page, 'Image');

@@ -2,11 +2,10 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
+import { captureSmallScreen } from './captureScreen';
 import { DEMO_EMAIL } from '../../dev/server/demoAccount';
 import type englishMessages from '../../frontend/src/i18n/locales/en.json';
-import { signIn, test } from '../support';
-import { captureSmallScreen } from './captureScreen';
-import { getButton } from '../support/exams';
+import { getButton, signIn, test } from '../support';
 import { getMaterialCard } from '../support/materials';
 import { getBankRow, getSentence } from '../support/saving';
 
@@ -64,6 +63,7 @@ for (const language of LANGUAGES) {
       await page.reload();
 
       await openTab(page, tabs.wordBank);
+      await getBankRow(page, 'called off').waitFor();
       await captureLocalizedScreen('bank');
       await getBankRow(page, 'called off').tap();
       await captureLocalizedScreen('word-detail');

@@ -1,5 +1,5 @@
 import { captureScreen } from './captureScreen';
-import { createDirection, setBackendReachable, signIn, test } from '../support';
+import { setBackendReachable, signInWithDirection, tapControl, test } from '../support';
 import {
   addAudioMaterial,
   addSubtitleMaterial,
@@ -12,7 +12,6 @@ import {
   SUBTITLE_FIXTURE,
   VIDEO_FIXTURE,
 } from '../support/materials';
-import { tapControl } from '../support/player';
 import { deleteCachedMedia, openStorageCleanup, waitForUpload } from '../support/storage';
 
 const ARTICLE = `Why we sleep badly
@@ -39,10 +38,7 @@ Keep an eye on bed four, will you?
 幫我留意四號床，好嗎？
 `;
 
-test.beforeEach(async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
-});
+test.beforeEach(({ page }) => signInWithDirection(page));
 
 test('adding a material', async ({ page }) => {
   await page.getByText('Add your first material').waitFor();

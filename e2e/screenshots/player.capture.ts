@@ -1,5 +1,5 @@
-import { createDirection, signIn, signInAsDemo, test } from '../support';
 import { captureScreen } from './captureScreen';
+import { closeSheet, signInAsDemo, signInWithDirection, tapControl, test } from '../support';
 import {
   addAudioMaterial,
   addSubtitleMaterial,
@@ -8,14 +8,7 @@ import {
   createTextFile,
   getMaterialCard,
 } from '../support/materials';
-import {
-  closeSheet,
-  denyMicrophone,
-  openPlaybackOptions,
-  recordVoice,
-  removeVoices,
-  tapControl,
-} from '../support/player';
+import { denyMicrophone, openPlaybackOptions, recordVoice, removeVoices } from '../support/player';
 import { saveSpan } from '../support/saving';
 
 const ARTICLE = `Nobody moves to the island for the weather. The wind picks up in October and does not let up until May.
@@ -39,10 +32,7 @@ Do you happen to know when the next train is?
 `;
 
 test.describe('own materials', () => {
-  test.beforeEach(async ({ page }) => {
-    await signIn(page);
-    await createDirection(page, '繁體中文', 'English');
-  });
+  test.beforeEach(({ page }) => signInWithDirection(page));
 
   test('video', async ({ page }) => {
     await addVideoMaterial(page, 'The Island Bakery');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createDirection, DAY_MS, executeSql, signIn, test } from '../support';
 import { captureScreen } from './captureScreen';
+import { DAY_MS, executeSql, signInWithDirection, test } from '../support';
 import { addSubtitleMaterial } from '../support/materials';
 import {
   finishCard,
@@ -34,10 +34,7 @@ const UPCOMING_ITEMS = UPCOMING_WORDS.map((word, index) => ({
 }));
 const STUDY_DAYS_AGO = [1, 2, 3, 4, 5, 6, 8, 9, 12, 13, 15];
 
-test.beforeEach(async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
-});
+test.beforeEach(({ page }) => signInWithDirection(page));
 
 function tapButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name, exact: true }).tap();

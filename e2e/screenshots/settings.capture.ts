@@ -1,9 +1,8 @@
-import { createDirection, signIn, test } from '../support';
 import { captureScreen } from './captureScreen';
+import { signInWithDirection, test } from '../support';
 
 test('settings', async ({ page }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
+  await signInWithDirection(page);
   await page.getByRole('button', { name: 'Settings' }).tap();
   await page.getByText('AI requests left').waitFor();
   await captureScreen(page, 'settings', { isMain: true });
@@ -24,8 +23,7 @@ test('settings', async ({ page }) => {
 });
 
 test('connection notices', async ({ page, devServers }) => {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
+  await signInWithDirection(page);
   await page.context().setOffline(true);
   await page.getByText('Offline.').waitFor();
   await captureScreen(page, 'home-offline');

@@ -54,3 +54,14 @@ export async function setBackendReachable(page: Page, isReachable: boolean): Pro
   if (isReachable) await page.context().unroute(urlPattern);
   else await page.context().route(urlPattern, (route) => route.abort('connectionrefused'));
 }
+
+/** Returns an array that receives the JSON body of every later POST to `path`. */
+export function recordPostBodies<Body>(page: Page, path: string): Body[] {
+  const bodies: Body[] = [];
+  page.on('request', (request) => {
+    if (request.method() === 'POST' && request.url().endsWith(path)) {
+      bodies.push(request.postDataJSON());
+    }
+  });
+  return bodies;
+}

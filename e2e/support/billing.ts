@@ -1,13 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { createDirection } from './directions';
-import { signIn } from './session';
+import { tapControl } from './controls';
+import { openDirectionSwitcher, signInWithDirection } from './directions';
 
 /** Signs in a free account and asks for a second direction. */
 export async function openDirectionPaywall(page: Page): Promise<void> {
-  await signIn(page);
-  await createDirection(page, '繁體中文', 'English');
-  await page.getByRole('button', { name: /^Switch direction/ }).tap();
+  await signInWithDirection(page);
+  await openDirectionSwitcher(page);
   await page.getByRole('button', { name: 'New direction' }).tap();
   await page.getByRole('button', { name: 'Restore purchase' }).waitFor();
+}
+
+/** Starts on the paywall, and returns to the action that it blocked. */
+export async function completePurchase(page: Page): Promise<void> {
+  await tapControl(page, 'Subscribe');
+  await tapControl(page, 'Continue');
 }

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { signIn } from './session';
+
 /** Starts on the Direction Picker or Editor. The names are endonyms, such as "English" and "日本語". */
 export async function createDirection(
   page: Page,
@@ -16,4 +18,18 @@ export async function createDirection(
   await targetGroup.getByRole('radio', { name: targetName }).tap();
   await page.getByRole('button', { name: /^Start learning/ }).tap();
   await expect(baseGroup).toBeHidden();
+}
+
+/** Signs in a new account, and ends on the Materials tab of its first direction. */
+export async function signInWithDirection(
+  page: Page,
+  baseName = '繁體中文',
+  targetName = 'English',
+): Promise<void> {
+  await signIn(page);
+  await createDirection(page, baseName, targetName);
+}
+
+export function openDirectionSwitcher(page: Page): Promise<void> {
+  return page.getByRole('button', { name: /^Switch direction/ }).tap();
 }

@@ -1,6 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { executeSql } from './appState';
+import { getButton } from './controls';
 
 interface OpenQuestion {
   type: string;
@@ -8,10 +9,6 @@ interface OpenQuestion {
   answerIndex: number;
   /** As the header shows it, such as "3 / 10". */
   position: string;
-}
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function openExamsTab(page: Page): Promise<void> {

@@ -1,7 +1,8 @@
 export { expect } from '@playwright/test';
 
 export * from './appState';
-export { createDirection } from './directions';
+export * from './controls';
+export * from './directions';
 export { test } from './fixtures';
 export { getLatestCode, makeAccountPaid, signIn, signInAsDemo } from './session';
 export * from './touch';

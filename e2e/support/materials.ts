@@ -2,6 +2,8 @@ import { fileURLToPath } from 'node:url';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getButtonContaining } from './controls';
+
 /** A path, or a file made up by the test. */
 type InputFile = string | { name: string; mimeType: string; buffer: Buffer };
 
@@ -89,5 +91,5 @@ export function addVideoMaterial(page: Page, title: string, options: MediaOption
 
 /** The button of the Materials tab that opens the material. */
 export function getMaterialCard(page: Page, title: string): Locator {
-  return page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
+  return getButtonContaining(page, title);
 }

@@ -1,10 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-/** Taps a button or a switch of the Player by its exact name. */
-export function tapControl(page: Page, name: string): Promise<void> {
-  const options = { name, exact: true };
-  return page.getByRole('button', options).or(page.getByRole('switch', options)).tap();
-}
+import { tapControl } from './controls';
 
 /** The time or number button of the highlighted line. */
 export function getCurrentLine(page: Page): Locator {
@@ -14,12 +10,6 @@ export function getCurrentLine(page: Page): Locator {
 export async function openPlaybackOptions(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Speed/ }).tap();
   await expect(page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
-}
-
-/** Taps the backdrop above the open sheet. */
-export async function closeSheet(page: Page): Promise<void> {
-  await page.touchscreen.tap(195, 12);
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
 /** Records through Chromium's fake microphone for about two seconds. */

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { DAY_MS, executeSql } from './appState';
+import { getButton } from './controls';
 
 interface ItemFixture {
   /** The item is the part in brackets, as in "It was [called off]." */
@@ -9,29 +10,36 @@ interface ItemFixture {
   intervalDays?: number;
   /** From the real clock. The default is an item that is due. */
   dueInDays?: number;
+  createdAt?: number;
 }
 
-/** Adds items to the active direction without a material, and reloads the app. */
-export async function insertItems(page: Page, fixtures: ItemFixture[]): Promise<void> {
-  for (const { sentence, meaning = '', intervalDays = 1, dueInDays = -1 } of fixtures) {
-    const [before = '', surface = '', after = ''] = sentence.split(/[[\]]/);
-    const kind = surface.includes(' ') ? 'phrase' : 'word';
-    const dueAt = Math.round(Date.now() + dueInDays * DAY_MS);
-    const ranges = [{ start: before.length, end: before.length + surface.length }];
-    // The priority is stored as expired, so the app calculates it.
-    await executeSql(
-      page,
-      `INSERT INTO items (id, direction_id, kind, surface, match_key, search_text, meaning, priority,
+/** Adds an item to the active direction without a material. */
+export async function insertItem(
+  page: Page,
+  { sentence, meaning = '', intervalDays = 1, dueInDays = -1, createdAt = Date.now() }: ItemFixture,
+): Promise<void> {
+  const [before = '', surface = '', after = ''] = sentence.split(/[[\]]/);
+  const kind = surface.includes(' ') ? 'phrase' : 'word';
+  const dueAt = Math.round(Date.now() + dueInDays * DAY_MS);
+  const ranges = [{ start: before.length, end: before.length + surface.length }];
+  // The priority is stored as expired, so the app calculates it.
+  await executeSql(
+    page,
+    `INSERT INTO items (id, direction_id, kind, surface, match_key, search_text, meaning, priority,
          priority_expires_at, interval_days, due_at, created_at)
        SELECT ?, id, ?, ?, ?, ?, ?, 0, 0, ?, ?, ? FROM directions WHERE active`,
-      [surface, kind, surface, surface, surface, meaning, intervalDays, dueAt, Date.now()],
-    );
-    await executeSql(
-      page,
-      'INSERT INTO contexts (id, item_id, sentence, ranges, created_at) VALUES (?, ?, ?, ?, ?)',
-      [surface, surface, before + surface + after, JSON.stringify(ranges), Date.now()],
-    );
-  }
+    [surface, kind, surface, surface, surface, meaning, intervalDays, dueAt, createdAt],
+  );
+  await executeSql(
+    page,
+    'INSERT INTO contexts (id, item_id, sentence, ranges, created_at) VALUES (?, ?, ?, ?, ?)',
+    [surface, surface, before + surface + after, JSON.stringify(ranges), createdAt],
+  );
+}
+
+/** Also reloads the app, so that its screens show the items. */
+export async function insertItems(page: Page, fixtures: ItemFixture[]): Promise<void> {
+  for (const fixture of fixtures) await insertItem(page, fixture);
   await page.reload();
 }
 
@@ -49,7 +57,7 @@ export async function startReview(page: Page, buttonName = 'Start review'): Prom
 /** Presses Next, and waits for the next card or the finish screen. */
 export async function finishCard(page: Page): Promise<void> {
   const position = await page.getByText(/^\d+ \/ \d+$/).innerText();
-  await page.getByRole('button', { name: 'Next', exact: true }).tap();
+  await getButton(page, 'Next').tap();
   await expect(page.getByText(position, { exact: true })).toBeHidden();
 }
 

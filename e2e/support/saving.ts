@@ -1,10 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getButton, getButtonContaining } from './controls';
 import { longPressAndDrag } from './touch';
 
 /** A line of the Player. */
 export function getSentence(page: Page, sentence: string): Locator {
-  return page.getByRole('button', { name: sentence, exact: true });
+  return getButton(page, sentence);
 }
 
 /** The first occurrence of a word in a line of the Player, with any punctuation around it. */
@@ -41,16 +42,16 @@ export async function saveSpan(
   lastWord = firstWord,
 ): Promise<void> {
   await selectSpan(page, sentence, firstWord, lastWord);
-  await page.getByRole('button', { name: 'Dismiss', exact: true }).tap();
+  await getButton(page, 'Dismiss').tap();
 }
 
 /** Starts in the Player. */
 export async function leavePlayerForWordBank(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Back', exact: true }).tap();
+  await getButton(page, 'Back').tap();
   await page.getByRole('tab', { name: 'Word Bank' }).tap();
 }
 
 /** The row of the Word Bank that opens the item. */
 export function getBankRow(page: Page, surface: string): Locator {
-  return page.getByRole('button').filter({ has: page.getByText(surface, { exact: true }) });
+  return getButtonContaining(page, surface);
 }
