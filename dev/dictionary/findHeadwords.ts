@@ -1,4 +1,5 @@
 import { lookUpWord } from '@phrasefinch/backend/dictionary/lookup/lookUpWord';
+import { listDictionaries } from '@phrasefinch/backend/dictionary/repository';
 import { dictionaryQuerySchema, type DictionaryResponse } from '@phrasefinch/contract/dictionary';
 import type { Language } from '@phrasefinch/contract/languages';
 
@@ -17,6 +18,12 @@ export function findHeadwords(
   lines: string[],
 ): Promise<string[][]> {
   return runWithDevDictionaries(language, async (database) => {
+    if (!(await listDictionaries(database)).some(({ lang }) => lang === language)) {
+      console.error(
+        `No ${language} dictionary is installed: set DICTIONARY_DIRECTORY, or run npm run dict:import`,
+      );
+    }
+
     const headwordLists: string[][] = [];
     for (const headword of lines) {
       const { data: query } = dictionaryQuerySchema.safeParse({

@@ -25,6 +25,14 @@ it('creates and migrates a missing database', async () => {
   expect(await executeSql('SELECT auth_subject FROM accounts')).toEqual([]);
 });
 
+it('lets simultaneous commands create a missing database', async () => {
+  await testDatabase.drop();
+  await Promise.all(
+    Array.from({ length: 3 }, () => prepareDevDatabase(testDatabase.url, { shouldReset: false })),
+  );
+  expect(await executeSql('SELECT auth_subject FROM accounts')).toEqual([]);
+});
+
 it('names --reset when the tables do not match the migrations', async () => {
   await executeSql('CREATE TABLE accounts (id integer)');
   await expect(prepareDevDatabase(testDatabase.url, { shouldReset: false })).rejects.toThrow(

@@ -6,6 +6,8 @@ import pg from 'pg';
 export const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/phrasefinch_dev';
 
 const UNKNOWN_DATABASE = '3D000';
+/** CREATE DATABASE reports a unique violation when another process runs it at the same time. */
+const DUPLICATE_DATABASE = ['42P04', '23505'];
 const DUPLICATE_OBJECTS = ['42P07', '42710'];
 
 function getPostgresError(error: unknown): pg.DatabaseError | undefined {
@@ -28,12 +30,16 @@ function describeFailure(error: unknown, databaseUrl: string): string {
   return `Preparing the database at DATABASE_URL failed: ${String(error)}`;
 }
 
+function ignoreDuplicateDatabase(error: unknown): void {
+  if (!DUPLICATE_DATABASE.includes(getPostgresError(error)?.code ?? '')) throw error;
+}
+
 async function createAndMigrate(databaseUrl: string): Promise<void> {
   try {
     await migrateDatabase(databaseUrl);
   } catch (error) {
     if (getPostgresError(error)?.code !== UNKNOWN_DATABASE) throw error;
-    await createDatabase(databaseUrl);
+    await createDatabase(databaseUrl).catch(ignoreDuplicateDatabase);
     await migrateDatabase(databaseUrl);
   }
 }
