@@ -46,7 +46,7 @@ export function TypePicker({ value, onChange }: TypePickerProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   // A long translation widens its tile instead of being cut.
   tile: { flexGrow: 1 },
   face: {
