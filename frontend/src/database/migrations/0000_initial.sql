@@ -17,6 +17,7 @@ CREATE TABLE `ai_threads` (
 	`direction_id` text NOT NULL,
 	`mode` text NOT NULL,
 	`segment_id` text,
+	`explanation_lang` text,
 	`items` text DEFAULT '[]' NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`direction_id`) REFERENCES `directions`(`id`) ON UPDATE no action ON DELETE cascade,
