@@ -2,7 +2,7 @@ import type { Language } from '@phrasefinch/contract/languages';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
-import { FONT_WEIGHTS, getFontFamily, type TextVariant, textVariants } from '@/theme/typography';
+import { FONT_WEIGHTS, getFontStyle, type TextVariant, textVariants } from '@/theme/typography';
 import { useColors } from '@/theme/useTheme';
 
 const MAX_FONT_SCALE = 2;
@@ -26,6 +26,7 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
+  const fontWeight = weight ? FONT_WEIGHTS[weight] : textVariants[variant].fontWeight;
   return (
     <Text
       accessibilityLanguage={language}
@@ -33,8 +34,8 @@ export function AppText({
       {...textProps}
       style={[
         textVariants[variant],
-        { color: colors[color], fontFamily: getFontFamily(language) },
-        weight && { fontWeight: FONT_WEIGHTS[weight] },
+        getFontStyle(language, fontWeight),
+        { color: colors[color] },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -4,22 +4,30 @@ import { Platform, type TextStyle } from 'react-native';
 /** One family with four weights, so that the system's CJK fallback keeps `fontWeight`. */
 export const FONT_FAMILY = 'Inter';
 
-const HAN_FONT_FAMILIES = Platform.select<Partial<Record<Language, string>>>({
-  ios: { ja: 'Hiragino Sans', 'zh-Hant': 'PingFang TC', 'zh-Hans': 'PingFang SC' },
-  default: {},
-});
-
-/** The system picks Han glyph forms by the phone's locale unless the font family decides them. */
-export function getFontFamily(language: Language | undefined): string {
-  return (language && HAN_FONT_FAMILIES[language]) ?? FONT_FAMILY;
-}
-
 export const FONT_WEIGHTS = {
   regular: '400',
   medium: '500',
   semibold: '600',
   bold: '700',
 } as const;
+
+type FontWeight = (typeof FONT_WEIGHTS)[keyof typeof FONT_WEIGHTS];
+
+const HAN_FONT_FAMILIES = Platform.select<Partial<Record<Language, string>>>({
+  ios: { ja: 'Hiragino Sans', 'zh-Hant': 'PingFang TC', 'zh-Hans': 'PingFang SC' },
+  // Embedded by plugins/withAndroidHanFonts.js.
+  android: { ja: 'NotoSansJP', 'zh-Hant': 'NotoSansTC', 'zh-Hans': 'NotoSansSC' },
+  default: {},
+});
+
+/** The system picks Han glyph forms by the phone's locale unless the font family decides them. */
+export function getFontStyle(language: Language | undefined, fontWeight: FontWeight): TextStyle {
+  const hanFontFamily = language && HAN_FONT_FAMILIES[language];
+  if (!hanFontFamily) return { fontFamily: FONT_FAMILY, fontWeight };
+  // Android draws an asset font's regular face for every weight under 700.
+  const needsBoldFace = Platform.OS === 'android' && fontWeight === FONT_WEIGHTS.semibold;
+  return { fontFamily: hanFontFamily, fontWeight: needsBoldFace ? FONT_WEIGHTS.bold : fontWeight };
+}
 
 export const textVariants = {
   display: { fontSize: 34, lineHeight: 40, fontWeight: '700' },

@@ -48,7 +48,14 @@ const designCredits: Credit[] = [
     url: 'https://rsms.me/inter/',
     licence: 'OFL 1.1',
     attribution: 'Typeface by the Inter Project Authors.',
-    notice: notices.inter,
+    notice: [notices.interCopyright, ...notices.openFontLicence],
+  },
+  {
+    name: 'Noto Sans JP, SC, TC',
+    url: 'https://github.com/notofonts/noto-cjk',
+    licence: 'OFL 1.1',
+    attribution: 'Japanese and Chinese typefaces by Adobe and Google, in the Android app.',
+    notice: [notices.notoSansCopyright, ...notices.openFontLicence],
   },
   {
     name: 'Ionicons',
