@@ -1,5 +1,9 @@
 const path = require('node:path');
 
+const withAndroidHanFonts = require('./plugins/withAndroidHanFonts');
+const withMinimalPermissions = require('./plugins/withMinimalPermissions');
+const permissionPrompts = require('./src/i18n/permissionPrompts.json');
+
 const INTER_FILES = { 400: '400Regular', 500: '500Medium', 600: '600SemiBold', 700: '700Bold' };
 
 const interFonts = Object.entries(INTER_FILES).map(([weight, name]) => ({
@@ -7,10 +11,10 @@ const interFonts = Object.entries(INTER_FILES).map(([weight, name]) => ({
   weight: Number(weight),
 }));
 
-const CAMERA_PERMISSION = 'Phrasefinch uses the camera to photograph pages that you want to study.';
-const MICROPHONE_PERMISSION =
-  'Phrasefinch records your voice so that you can compare it with the original.';
-const PHOTOS_PERMISSION = 'Phrasefinch reads the photo that you choose, to find the words in it.';
+const englishPrompts = permissionPrompts.en.ios;
+
+// The plugin only uploads source maps and debug symbols, and fails a release build without a token.
+const sentryPlugins = process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : [];
 
 // Absolute, because the dev project extends this configuration from its own directory.
 function resolveAsset(fileName) {
@@ -26,7 +30,14 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: resolveAsset('icon.png'),
-  ios: { bundleIdentifier: 'app.phrasefinch', config: { usesNonExemptEncryption: false } },
+  locales: permissionPrompts,
+  ios: {
+    bundleIdentifier: 'app.phrasefinch',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: 'app.phrasefinch',
     adaptiveIcon: {
@@ -34,9 +45,20 @@ module.exports = {
       monochromeImage: resolveAsset('monochrome-icon.png'),
       backgroundColor: '#E2F3FC',
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Learning data leaves the phone only in a backup file that the learner shares.
+    allowBackup: false,
   },
   plugins: [
+    withMinimalPermissions,
+    withAndroidHanFonts,
+    [
+      'expo-localization',
+      {
+        supportedLocales: Object.keys(permissionPrompts),
+        // The app reads the phone's language when it mounts, so a change must recreate the activity.
+        allowDynamicLocaleChangesAndroid: false,
+      },
+    ],
     [
       'expo-splash-screen',
       {
@@ -56,7 +78,7 @@ module.exports = {
     [
       'expo-audio',
       {
-        microphonePermission: MICROPHONE_PERMISSION,
+        microphonePermission: englishPrompts.NSMicrophoneUsageDescription,
         enableBackgroundPlayback: false,
         enableBackgroundRecording: false,
       },
@@ -64,12 +86,13 @@ module.exports = {
     [
       'expo-image-picker',
       {
-        cameraPermission: CAMERA_PERMISSION,
-        photosPermission: PHOTOS_PERMISSION,
-        microphonePermission: MICROPHONE_PERMISSION,
+        cameraPermission: englishPrompts.NSCameraUsageDescription,
+        photosPermission: englishPrompts.NSPhotoLibraryUsageDescription,
+        microphonePermission: englishPrompts.NSMicrophoneUsageDescription,
       },
     ],
     ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: '#0A78BD' }],
     ['expo-secure-store', { faceIDPermission: false }],
+    ...sentryPlugins,
   ],
 };
