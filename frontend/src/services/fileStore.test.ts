@@ -48,6 +48,31 @@ describe('the device file store', () => {
     expect(chunkSizes).toEqual([262_144, 37_859]);
   });
 
+  describe('with a content URI', () => {
+    async function readProvidedFile(
+      content: string,
+    ): Promise<{ copy: File | undefined; byteCount: number }> {
+      let copy: File | undefined;
+      jest.spyOn(File.prototype, 'copy').mockImplementation(async (destination) => {
+        copy = new File(destination.uri);
+        copy.create();
+        copy.write(content);
+      });
+      let byteCount = 0;
+      for await (const chunk of fileStore.readChunks('content://downloads/document/7'))
+        byteCount += chunk.length;
+      return { copy, byteCount };
+    }
+
+    it('reads chunks from a local copy', async () => {
+      expect((await readProvidedFile('12345')).byteCount).toBe(5);
+    });
+
+    it('deletes the copy after the last chunk', async () => {
+      expect((await readProvidedFile('12345')).copy?.exists).toBe(false);
+    });
+  });
+
   it("deletes a picker's copy in the cache", async () => {
     const file = createCachedFile('12345');
     await fileStore.deleteCachedCopy(file.uri);

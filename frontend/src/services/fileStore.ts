@@ -1,5 +1,7 @@
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 
+import { createId } from '@/database/createId';
+
 import { type MediaInfo, probeMedia } from './mediaProbe';
 
 const READ_CHUNK_BYTES = 256 * 1024;
@@ -65,8 +67,8 @@ function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-async function* readChunks(uri: string): AsyncGenerator<Uint8Array> {
-  const handle = new File(uri).open(FileMode.ReadOnly);
+async function* readLocalChunks(file: File): AsyncGenerator<Uint8Array> {
+  const handle = file.open(FileMode.ReadOnly);
   try {
     let chunk = handle.readBytes(READ_CHUNK_BYTES);
     while (chunk.length > 0) {
@@ -75,6 +77,20 @@ async function* readChunks(uri: string): AsyncGenerator<Uint8Array> {
     }
   } finally {
     handle.close();
+  }
+}
+
+async function* readChunks(uri: string): AsyncGenerator<Uint8Array> {
+  if (!uri.startsWith('content://')) return yield* readLocalChunks(new File(uri));
+
+  // expo-file-system does not retain the descriptor behind a content URI's handle, so Android's
+  // garbage collector can close it during a long read.
+  const copy = new File(Paths.cache, createId());
+  try {
+    await new File(uri).copy(copy);
+    yield* readLocalChunks(copy);
+  } finally {
+    deleteIfExists(copy);
   }
 }
 
