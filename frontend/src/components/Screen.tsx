@@ -26,9 +26,9 @@ export function Screen({ header, footer, surface = 'background', children }: Scr
   const bottomInset = useBottomInset();
   return (
     <ScreenFrame header={header} surface={surface}>
+      {/* ScreenFrame starts at the window's top, so the view's own layout gives its window position. */}
       <KeyboardAvoidingView
         behavior="padding"
-        automaticOffset
         keyboardVerticalOffset={-bottomInset}
         style={styles.fill}
       >

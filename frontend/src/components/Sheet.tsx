@@ -4,7 +4,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,8 +52,12 @@ export function Sheet({
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = insets.bottom + spacing.md;
 
-  const handleBackPress = useEffectEvent(() => {
+  function requestClose() {
     if (!isLocked) onClose();
+  }
+
+  const handleBackPress = useEffectEvent(() => {
+    requestClose();
     return true;
   });
 
@@ -88,6 +99,7 @@ export function Sheet({
       enablePanDownToClose={!isLocked}
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.xl}
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -101,7 +113,7 @@ export function Sheet({
           role="dialog"
           aria-label={title}
           aria-modal
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={requestClose}
           style={styles.dialog}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -131,6 +143,16 @@ export function Sheet({
   );
 }
 
+/** VoiceOver skips only the siblings of a modal view, and this one is the navigator's sibling. */
+function SheetContainer({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function SheetBackground() {
   const styles = useStyles();
   return <View style={styles.background} />;
@@ -142,6 +164,14 @@ function SheetHandle() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'box-none',
+  },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     position: 'absolute',
