@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { clearSession } from '@/features/auth/sessionStore';
+import { addItem, listEvents, logEvent } from '@/features/review/testing/reviewFixtures';
 import type { FileStore } from '@/services/fileStore';
 import { createFakeFileStore } from '@/testing/fakeFileStore';
 import { pressControl, renderSignedInApp } from '@/testing/renderApp';
@@ -15,7 +16,7 @@ async function openCleanupWithLocalVideo(overrides: Partial<FileStore> = {}) {
   await pressControl('Settings');
   await pressControl(/Storage cleanup/);
   await screen.findByText(/2.MB · only on this phone/);
-  return { fileStore, secureStore };
+  return { scope, fileStore, secureStore };
 }
 
 describe('Storage Cleanup', () => {
@@ -30,6 +31,16 @@ describe('Storage Cleanup', () => {
     await pressControl('Delete the only copy');
     await screen.findByText('No media on this phone');
     expect(fileStore.listPaths()).toEqual([]);
+  });
+
+  it('keeps items and their review history', async () => {
+    const { scope } = await openCleanupWithLocalVideo();
+    const itemId = await addItem(scope, 'The [ferry] was late.');
+    await logEvent(scope, itemId, 'reveal');
+    await pressControl('Delete the file of Bakery');
+    await pressControl('Delete the only copy');
+    await screen.findByText('No media on this phone');
+    expect(await listEvents(scope, itemId)).toMatchObject([{ type: 'reveal' }]);
   });
 
   it('shows the size limit when an upload gets a 413', async () => {
