@@ -1,6 +1,7 @@
 // The mocks that each library publishes for its native part.
 import 'react-native-gesture-handler/jestSetup';
 
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -8,6 +9,14 @@ configure({ asyncUtilTimeout: 15_000 });
 // The whole app runs on real timers and real SQLite, so updates also arrive outside act().
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+// React Query's five-minute garbage collection timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
 });
 
 // undici calls this Node API, which React Native's preset leaves out of its `performance`.
