@@ -96,6 +96,24 @@ CREATE TABLE `questions` (
 CREATE INDEX `questions_by_exam` ON `questions` (`exam_id`,`index`);--> statement-breakpoint
 CREATE INDEX `questions_by_item` ON `questions` (`item_id`,`answered_at`);--> statement-breakpoint
 CREATE INDEX `questions_by_segment` ON `questions` (`segment_id`);--> statement-breakpoint
+CREATE TABLE `due_counts` (
+	`direction_id` text NOT NULL,
+	`days` integer NOT NULL,
+	`kind` text NOT NULL,
+	`item_count` integer NOT NULL,
+	PRIMARY KEY(`direction_id`, `days`, `kind`),
+	FOREIGN KEY (`direction_id`) REFERENCES `directions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `interval_counts` (
+	`direction_id` text NOT NULL,
+	`days` integer NOT NULL,
+	`kind` text NOT NULL,
+	`item_count` integer NOT NULL,
+	PRIMARY KEY(`direction_id`, `days`, `kind`),
+	FOREIGN KEY (`direction_id`) REFERENCES `directions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `contexts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`item_id` text NOT NULL,
