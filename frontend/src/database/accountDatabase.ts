@@ -2,6 +2,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 
 import { runInTransaction, type SqliteConnection, type SqlValue } from './connection';
+import { createItemCountTriggers } from './itemCountTriggers';
 import { migrateDatabase } from './migrate';
 import migrations from './migrations/statements.json';
 
@@ -52,6 +53,7 @@ export async function prepareAccountDatabase(
     await migrateDatabase(connection, migrations);
     await connection.execute('PRAGMA journal_mode = WAL');
     await connection.execute('PRAGMA foreign_keys = ON');
+    await createItemCountTriggers(createQueryable(connection.execute));
   } catch (error) {
     await connection.close();
     throw error;

@@ -5,6 +5,7 @@ import { aiMessages, aiThreads } from '@/database/schema/aiThreads';
 import { dictEntries } from '@/database/schema/dictEntries';
 import { directions } from '@/database/schema/directions';
 import { examGoals, exams, questions } from '@/database/schema/exams';
+import { dueCounts, intervalCounts } from '@/database/schema/itemCounts';
 import { contexts, items } from '@/database/schema/items';
 import { materials, pendingMediaDeletions, segments } from '@/database/schema/materials';
 import { preferences } from '@/database/schema/preferences';
@@ -20,6 +21,8 @@ export const BACKUP_TABLES = {
   materials,
   segments,
   items,
+  intervalCounts,
+  dueCounts,
   contexts,
   reviewEvents,
   studyPeriods,

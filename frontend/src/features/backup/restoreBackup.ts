@@ -4,6 +4,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Queryable } from '@/database/accountDatabase';
 import { createId } from '@/database/createId';
 import { insertRows } from '@/database/insertRows';
+import { createItemCountTriggers, dropItemCountTriggers } from '@/database/itemCountTriggers';
 import { writePreference } from '@/database/preferences';
 import { directions } from '@/database/schema/directions';
 import { materials, pendingMediaDeletions } from '@/database/schema/materials';
@@ -75,6 +76,8 @@ export function restoreBackup(
         onProgress: (progress) => onProgress(progress * snapshotShare),
       });
 
+    // The backup has the item counts, which the triggers would add a second time.
+    await dropItemCountTriggers(transaction);
     for (const name of [...TABLE_NAMES].reverse()) await transaction.delete(BACKUP_TABLES[name]);
     const header = await readBackup(
       {
@@ -84,6 +87,7 @@ export function restoreBackup(
       },
       ({ table, rows }) => insertRows<SQLiteTable>(transaction, BACKUP_TABLES[table], rows),
     );
+    await createItemCountTriggers(transaction);
     await transaction.update(directions).set({ accountId });
     await relinkMedia(transaction, accountId, header, previousLocations);
 

@@ -1,5 +1,6 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 
+import { countItems as countDirectionItems } from '@/database/itemCounts';
 import { PAGE_SIZE } from '@/database/pageSize';
 import { type Item, type ItemKind, items } from '@/database/schema/items';
 import type { DirectionScope } from '@/database/scope';
@@ -28,7 +29,8 @@ export function createBankRepository(scope: DirectionScope) {
   }
 
   async function countItems(): Promise<KindCounts> {
-    return { phrase: await countMatches('phrase', ''), word: await countMatches('word', '') };
+    const { phrase, word } = await countDirectionItems(database, direction.id);
+    return { phrase, word };
   }
 
   /** Returns up to PAGE_SIZE items: by priority, and within one priority the earliest due first. */

@@ -1,9 +1,9 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/accountDatabase';
 import { createId } from '@/database/createId';
+import { countDueItems, countItems } from '@/database/itemCounts';
 import { type Direction, directions } from '@/database/schema/directions';
-import { items } from '@/database/schema/items';
 import { materials } from '@/database/schema/materials';
 import type { AccountScope } from '@/database/scope';
 
@@ -26,12 +26,11 @@ async function setActiveDirection(transaction: Queryable, directionId: string): 
 
 export function createDirectionRepository({ accountId, database, getNow }: AccountScope) {
   async function summarizeDirection(direction: Direction): Promise<DirectionSummary> {
-    const isItemOfDirection = eq(items.directionId, direction.id);
     return {
       ...direction,
       materialCount: await database.$count(materials, eq(materials.directionId, direction.id)),
-      itemCount: await database.$count(items, isItemOfDirection),
-      dueCount: await database.$count(items, and(isItemOfDirection, lte(items.dueAt, getNow()))),
+      itemCount: (await countItems(database, direction.id)).total,
+      dueCount: (await countDueItems(database, direction.id, getNow())).total,
     };
   }
 

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
-import { and, desc, eq, gt, gte, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
 
+import { countItems } from '@/database/itemCounts';
 import { exams } from '@/database/schema/exams';
-import { items } from '@/database/schema/items';
 import type { DirectionScope } from '@/database/scope';
 import { listStudyDays, readStreak } from '@/features/review/studyDays';
 
@@ -33,22 +33,14 @@ export interface ExamScore {
 export function createProgressRepository(scope: DirectionScope) {
   const { database, direction } = scope;
 
-  function countItemsByInterval(minDays: number, maxDays?: number) {
-    return database.$count(
-      items,
-      and(
-        eq(items.directionId, direction.id),
-        gte(items.intervalDays, minDays),
-        maxDays === undefined ? undefined : lt(items.intervalDays, maxDays),
-      ),
-    );
+  async function countItemsByInterval(minDays: number, maxDays?: number): Promise<number> {
+    return (await countItems(database, direction.id, { minDays, maxDays })).total;
   }
 
   async function readTotals() {
-    const lastingCount = await countItemsByInterval(LASTING_INTERVAL_DAYS);
     return {
-      savedCount: lastingCount + (await countItemsByInterval(0, LASTING_INTERVAL_DAYS)),
-      lastingCount,
+      savedCount: await countItemsByInterval(0),
+      lastingCount: await countItemsByInterval(LASTING_INTERVAL_DAYS),
       streak: await readStreak(scope),
     };
   }

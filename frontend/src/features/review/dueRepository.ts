@@ -1,5 +1,6 @@
-import { and, count, eq, gt, gte, lt, lte, min, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, min } from 'drizzle-orm';
 
+import { countDueItems } from '@/database/itemCounts';
 import { items } from '@/database/schema/items';
 import type { DirectionScope } from '@/database/scope';
 import { getDayStart } from '@/i18n/calendarDays';
@@ -32,14 +33,11 @@ export function createDueRepository({ database, direction, getNow }: DirectionSc
 
   async function readDueSummary(): Promise<DueSummary> {
     const now = getNow();
-    const [counts = { dueCount: 0, duePhraseCount: 0 }] = await database
-      .select({
-        dueCount: count(),
-        duePhraseCount: sql<number>`count(*) FILTER (WHERE ${eq(items.kind, 'phrase')})`,
-      })
-      .from(items)
-      .where(and(isInDirection, lte(items.dueAt, now)));
-    return { ...counts, nextDueAt: await findFirstDueTime(now) };
+    const [counts, nextDueAt] = await Promise.all([
+      countDueItems(database, direction.id, now),
+      findFirstDueTime(now),
+    ]);
+    return { dueCount: counts.total, duePhraseCount: counts.phrase, nextDueAt };
   }
 
   /** Counts the items that fall due on each calendar day. Today includes the overdue ones. */
@@ -48,12 +46,17 @@ export function createDueRepository({ database, direction, getNow }: DirectionSc
     return Promise.all(
       Array.from({ length: FORECAST_DAY_COUNT }, async (_, dayOffset) => {
         const startsAt = getDayStart(now, dayOffset);
+        const endsAt = getDayStart(now, dayOffset + 1);
         const isDueThatDay = and(
           isInDirection,
-          dayOffset === 0 ? undefined : gte(items.dueAt, startsAt),
-          lt(items.dueAt, getDayStart(now, dayOffset + 1)),
+          gte(items.dueAt, startsAt),
+          lt(items.dueAt, endsAt),
         );
-        return { startsAt, dueCount: await database.$count(items, isDueThatDay) };
+        const dueCount =
+          dayOffset === 0
+            ? (await countDueItems(database, direction.id, endsAt - 1)).total
+            : await database.$count(items, isDueThatDay);
+        return { startsAt, dueCount };
       }),
     );
   }
