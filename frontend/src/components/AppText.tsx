@@ -31,6 +31,8 @@ export function AppText({
     <Text
       accessibilityLanguage={language}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // iOS otherwise breaks Korean lines inside words.
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[
         textVariants[variant],
