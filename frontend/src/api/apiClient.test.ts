@@ -8,11 +8,11 @@ import { createApiClient } from './apiClient';
 
 const REQUEST = { method: 'GET', path: '/echo' } as const;
 
-let server: Server;
+let server: Server | undefined;
 
 afterEach(() => {
-  server.closeAllConnections();
-  server.close();
+  server?.closeAllConnections();
+  server?.close();
 });
 
 async function createClient(listener: RequestListener, onUnauthorized?: () => void) {
@@ -68,3 +68,21 @@ it('fails as offline when the server does not answer within timeoutMs', async ()
     code: 'offline',
   });
 });
+
+it.each([200, 500])(
+  'fails as offline when the body of a %i response never settles',
+  async (status) => {
+    const client = createApiClient({
+      apiUrl: 'https://backend.invalid',
+      fetch: async () => ({
+        ok: status === 200,
+        status,
+        body: null,
+        text: () => new Promise(() => undefined),
+      }),
+    });
+    await expect(client.requestWithoutResult({ ...REQUEST, timeoutMs: 20 })).rejects.toMatchObject({
+      code: 'offline',
+    });
+  },
+);

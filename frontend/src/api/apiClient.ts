@@ -39,6 +39,16 @@ function parseErrorBody(status: number, body: string): ApiError {
   }
 }
 
+/** On Android, expo/fetch never settles `text()` after an abort or a connection lost mid-body. */
+function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = () => reject(new Error('The request was aborted'));
+    signal.addEventListener('abort', handleAbort);
+    if (signal.aborted) handleAbort();
+    promise.then(resolve, reject);
+  });
+}
+
 export function createApiClient({ apiUrl, fetch, token, onUnauthorized }: ApiClientOptions) {
   const authorizationHeaders: Record<string, string> = token
     ? { Authorization: `Bearer ${token}` }
@@ -82,8 +92,9 @@ export function createApiClient({ apiUrl, fetch, token, onUnauthorized }: ApiCli
         signal: controller.signal,
       });
       setIsOnline(true);
-      if (!response.ok) throw handleErrorResponse(response.status, await response.text());
-      return await readResponse(response);
+      if (response.ok) return await rejectOnAbort(readResponse(response), controller.signal);
+      const errorBody = await rejectOnAbort(response.text(), controller.signal);
+      throw handleErrorResponse(response.status, errorBody);
     } catch (error) {
       if (error instanceof ApiError || signal?.aborted) throw error;
       throw handleNetworkFailure(error);
