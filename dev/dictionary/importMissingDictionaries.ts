@@ -11,8 +11,8 @@ import {
 import type { SourceEntries } from '@phrasefinch/backend/dictionary/importing/sourceEntry';
 import { listDictionaries } from '@phrasefinch/backend/dictionary/repository';
 import { findLanguages } from '@phrasefinch/backend/dictionary/sources/wiktextract';
-import type { Language } from '@phrasefinch/contract/languages';
 import { resolveArgumentPath } from '@phrasefinch/backend/resolveArgumentPath';
+import type { Language } from '@phrasefinch/contract/languages';
 
 interface ImportJob {
   source: ImportableSource;

@@ -1,3 +1,4 @@
+import { resolveArgumentPath } from '@phrasefinch/backend/resolveArgumentPath';
 import { isSpacedLanguage, LANGUAGES, type Language } from '@phrasefinch/contract/languages';
 
 import type { TextRange } from '@/text/ranges';
@@ -5,7 +6,6 @@ import { splitSentences } from '@/text/sentences';
 import { tokenizeSentence } from '@/text/tokens';
 
 import { joinJapaneseInflections, readTreebank, type TreebankSentence } from './treebank';
-import { resolveArgumentPath } from '@phrasefinch/backend/resolveArgumentPath';
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const SENTENCE_END = /[.!?…。！？]["'”’»“」』)）]*$/;

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import { COMMANDS } from './commands';
 import { resolveArgumentPath } from '@phrasefinch/backend/resolveArgumentPath';
+
+import { COMMANDS } from './commands';
 
 const USAGE = [
   'Usage:',

@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
+
 import { resolveArgumentPath } from '../../backend/src/resolveArgumentPath';
 
 const PLAYWRIGHT_CLI_PATH = createRequire(import.meta.url).resolve('@playwright/test/cli');
