@@ -15,9 +15,9 @@ export const MAX_AI_MESSAGE_COUNT = 40;
 export const MAX_AI_MESSAGE_LENGTH = 4_000;
 /** The sum of the lengths of all messages in one request. */
 export const MAX_AI_HISTORY_LENGTH = 16_000;
-export const MAX_AI_IMAGE_BYTES = 6 * BYTES_PER_MEGABYTE;
+const MAX_AI_IMAGE_BYTES = 6 * BYTES_PER_MEGABYTE;
 export const MAX_AI_IMAGE_BASE64_LENGTH = (MAX_AI_IMAGE_BYTES / 3) * 4;
-export const MAX_AI_QUESTION_COUNT = 10;
+const MAX_AI_QUESTION_COUNT = 10;
 export const USAGE_OPTION_COUNT = 4;
 export const MAX_TRANSCRIPTION_MINUTES = 60;
 
