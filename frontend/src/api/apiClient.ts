@@ -39,16 +39,6 @@ function parseErrorBody(status: number, body: string): ApiError {
   }
 }
 
-/** On Android, expo/fetch never settles `text()` after an abort or a connection lost mid-body. */
-function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const handleAbort = () => reject(new Error('The request was aborted'));
-    signal.addEventListener('abort', handleAbort);
-    if (signal.aborted) handleAbort();
-    promise.then(resolve, reject);
-  });
-}
-
 export function createApiClient({ apiUrl, fetch, token, onUnauthorized }: ApiClientOptions) {
   const authorizationHeaders: Record<string, string> = token
     ? { Authorization: `Bearer ${token}` }
@@ -92,9 +82,8 @@ export function createApiClient({ apiUrl, fetch, token, onUnauthorized }: ApiCli
         signal: controller.signal,
       });
       setIsOnline(true);
-      if (response.ok) return await rejectOnAbort(readResponse(response), controller.signal);
-      const errorBody = await rejectOnAbort(response.text(), controller.signal);
-      throw handleErrorResponse(response.status, errorBody);
+      if (!response.ok) throw handleErrorResponse(response.status, await response.text());
+      return await readResponse(response);
     } catch (error) {
       if (error instanceof ApiError || signal?.aborted) throw error;
       throw handleNetworkFailure(error);
@@ -107,8 +96,12 @@ export function createApiClient({ apiUrl, fetch, token, onUnauthorized }: ApiCli
     request: ApiRequest,
     responseSchema: z.ZodType<Body>,
   ): Promise<Body> {
-    const body = await sendRequest(request, (response) => response.text());
-    return responseSchema.parse(JSON.parse(body));
+    // On Android, expo/fetch resolves `text()` with the partial body after a lost connection or an
+    // abort. Parsing within the request makes that a network failure.
+    const body: unknown = await sendRequest(request, async (response) =>
+      JSON.parse(await response.text()),
+    );
+    return responseSchema.parse(body);
   }
 
   async function requestWithoutResult(request: ApiRequest): Promise<void> {
