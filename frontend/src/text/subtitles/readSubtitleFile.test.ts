@@ -35,6 +35,20 @@ describe('encodings', () => {
     expect(readSubtitleFile(bytes, 'en').cues).toEqual(cues);
   });
 
+  it('detects the encoding of text that follows 100 KB of ASCII', () => {
+    const asciiTexts = Array.from({ length: 2_000 }, (_, index) => `This is line ${index}.`);
+    const text = '我們今天晚上一起去看電影，好不好？這個問題我還沒有想過。他的中文說得很好。';
+    const bytes = createMultibyteEncoder('big5')(formatCues(createCues([...asciiTexts, text])));
+    expect(readSubtitleFile(bytes, 'en').cues.at(-1)?.text).toBe(text);
+  });
+
+  it('reads a long UTF-8 file whose sample ends inside a character', () => {
+    for (const padding of ['a', 'aa', 'aaa']) {
+      const cues = createCues([padding + '電影'.repeat(10_000)]);
+      expect(readSubtitleFile(Buffer.from(formatCues(cues)), 'zh-Hant').cues).toEqual(cues);
+    }
+  });
+
   it('reads UTF-8 with a single accented letter', () => {
     const cues = createCues(['the café']);
     expect(readSubtitleFile(Buffer.from(formatCues(cues)), 'en').cues).toEqual(cues);
