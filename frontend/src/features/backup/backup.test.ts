@@ -1,6 +1,7 @@
 import { getTableName, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 
+import { countItems } from '@/database/itemCounts';
 import { readPreference } from '@/database/preferences';
 import { items } from '@/database/schema/items';
 import { materials } from '@/database/schema/materials';
@@ -136,6 +137,20 @@ it('restores a file that gained a byte order mark and CRLF line ends', async () 
   const destination = await createTestAccountScope();
   await restoreText(destination, `\uFEFF${text.replaceAll('\n', '\r\n')}`);
   expect(await listSurfaces(destination)).toEqual(['ferry']);
+});
+
+it('counts the restored items and those saved afterwards', async () => {
+  const scope = await createScopeWithWord('bakery');
+  await restoreText(scope, await createBackupText(scope));
+  await saveWord(scope, 'ferry');
+  expect((await countItems(scope.database, scope.direction.id)).total).toBe(2);
+});
+
+it('goes on counting items after a restore has failed', async () => {
+  const scope = await createScopeWithWord('bakery');
+  await Promise.allSettled([restoreText(scope, '')]);
+  await saveWord(scope, 'ferry');
+  expect((await countItems(scope.database, scope.direction.id)).total).toBe(2);
 });
 
 describe.each<[string, string, (text: string) => string]>([
