@@ -1,5 +1,6 @@
 import { AI_STYLES } from '@phrasefinch/contract/account';
 import { AI_PRACTICE_MODES, type AiItem } from '@phrasefinch/contract/ai';
+import { LANGUAGES } from '@phrasefinch/contract/languages';
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
@@ -19,6 +20,8 @@ export const aiThreads = sqliteTable(
     directionId: createDirectionIdColumn(),
     mode: text({ enum: [...AI_PRACTICE_MODES, 'sentence'] }).notNull(),
     segmentId: text().references(() => segments.id, { onDelete: 'cascade' }),
+    /** In `sentence` mode, the direction's baseLang at the time, which the learner can change. */
+    explanationLang: text({ enum: LANGUAGES }),
     /** Empty until the learner chooses items or the first reply is requested. */
     items: text({ mode: 'json' }).$type<ThreadItem[]>().notNull().default([]),
     createdAt: integer().notNull(),

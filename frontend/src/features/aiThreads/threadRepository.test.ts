@@ -1,3 +1,4 @@
+import { insertMaterial } from '@/features/bank/testing/insertMaterial';
 import { createTestScope, TEST_START_TIME, type TestScope } from '@/testing/testScope';
 
 import { createThreadRepository } from './threadRepository';
@@ -22,6 +23,17 @@ describe('threadRepository', () => {
   it('keeps a thread for each mode', async () => {
     await beginTurn('Hello');
     expect(await repository.findThread({ mode: 'output' })).toBeNull();
+  });
+
+  it('keeps a sentence’s explanation for each base language', async () => {
+    const subject = { mode: 'sentence', segmentId: 'segment' } as const;
+    await insertMaterial(scope, ITEM.sentence);
+    await repository.beginTurn({ subject, items: [], style: 'fast' });
+    const editedScope = { ...scope, direction: { ...scope.direction, baseLang: 'de' as const } };
+    expect([
+      await repository.findThread(subject),
+      await createThreadRepository(editedScope).findThread(subject),
+    ]).toMatchObject([{ explanationLang: 'zh-Hant' }, null]);
   });
 
   it('keeps messages in order when the clock is set back', async () => {

@@ -48,6 +48,7 @@ export function createThreadRepository({ database, direction, getNow }: Directio
       subject.mode === 'sentence'
         ? and(
             eq(aiThreads.segmentId, subject.segmentId),
+            eq(aiThreads.explanationLang, direction.baseLang),
             eq(sql`+${aiThreads.directionId}`, direction.id),
           )
         : and(eq(aiThreads.mode, subject.mode), eq(aiThreads.directionId, direction.id));
@@ -79,9 +80,17 @@ export function createThreadRepository({ database, direction, getNow }: Directio
     items: ThreadItem[],
   ): Promise<string> {
     const threadId = thread?.id ?? createId();
+    const explanationLang = subject.mode === 'sentence' ? direction.baseLang : null;
     await transaction
       .insert(aiThreads)
-      .values({ ...subject, id: threadId, directionId: direction.id, items, createdAt: getNow() })
+      .values({
+        ...subject,
+        explanationLang,
+        id: threadId,
+        directionId: direction.id,
+        items,
+        createdAt: getNow(),
+      })
       .onConflictDoUpdate({ target: aiThreads.id, set: { items } });
     return threadId;
   }
