@@ -9,7 +9,7 @@ import type { TextRange } from '@/text/ranges';
 import { tokenizeSentence } from '@/text/tokens';
 import { PRESSED_OPACITY } from '@/theme/metrics';
 
-import { type Cell, createCells, getMark, overlapsAny } from './cells';
+import { createCells, getMark, groupTokenIndexes, overlapsAny } from './cells';
 import { useConfirmedSpanStore } from './confirmedSpanStore';
 import { ReadingCell } from './ReadingCell';
 import { TokenChip } from './TokenChip';
@@ -43,6 +43,7 @@ export function SelectableSentence({
   const language = useDirection().targetLang;
   const tokens = useMemo(() => tokenizeSentence(sentence, language), [sentence, language]);
   const cells = useMemo(() => createCells(sentence, tokens), [sentence, tokens]);
+  const groups = useMemo(() => groupTokenIndexes(tokens), [tokens]);
   const savedRanges = useSavedRanges(sentence, tokens);
   const confirmedRanges = useConfirmedSpanStore(({ span }) =>
     span?.sentence === sentence ? span.ranges : null,
@@ -61,7 +62,9 @@ export function SelectableSentence({
   };
 
   // Keys are indexes, so that a recycled row updates its views instead of replacing them.
-  function renderCell(cell: Cell, index: number) {
+  function renderCell(index: number) {
+    const cell = cells[index];
+    if (!cell) return null;
     const { text, start, end } = cell.token;
     if (variant === 'reading') {
       return (
@@ -88,6 +91,15 @@ export function SelectableSentence({
     );
   }
 
+  function renderGroup(indexes: number[]) {
+    if (indexes.length === 1) return indexes.map(renderCell);
+    return (
+      <View key={indexes.join()} collapsable={false} style={styles.group}>
+        {indexes.map(renderCell)}
+      </View>
+    );
+  }
+
   const content = (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
@@ -96,7 +108,11 @@ export function SelectableSentence({
         aria-hidden={variant === 'reading'}
         style={styles.cells}
       >
-        {cells.length > 0 ? cells.map(renderCell) : <AppText variant="reading">{sentence}</AppText>}
+        {cells.length > 0 ? (
+          groups.flatMap(renderGroup)
+        ) : (
+          <AppText variant="reading">{sentence}</AppText>
+        )}
       </View>
     </GestureDetector>
   );
@@ -118,5 +134,6 @@ export function SelectableSentence({
 const styles = StyleSheet.create({
   sentence: { flexShrink: 1 },
   cells: { flexDirection: 'row', flexWrap: 'wrap' },
+  group: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
   pressed: { opacity: PRESSED_OPACITY },
 });

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import type { TextRange } from '@/text/ranges';
 import { tokenizeSentence } from '@/text/tokens';
 
-import { createCells, splitCellByMarks } from './cells';
+import { createCells, groupTokenIndexes, splitCellByMarks } from './cells';
 
 function listCellTexts(sentence: string, language: Language): string[] {
   const cells = createCells(sentence, tokenizeSentence(sentence, language));
@@ -35,6 +35,15 @@ describe('createCells', () => {
       { seed: 1 },
     );
   });
+});
+
+it('groups a French elision with the word after it', () => {
+  expect(groupTokenIndexes(tokenizeSentence("Dès l’été qu'il aime", 'fr'))).toEqual([
+    [0],
+    [1, 2],
+    [3, 4],
+    [5],
+  ]);
 });
 
 describe('splitCellByMarks', () => {

@@ -20,6 +20,7 @@ export interface Marks {
 // What belongs to the next token: anything after the last space, including a French "« ",
 // or else opening brackets and quotes.
 const LEADING_PUNCTUATION = /(?<=\s)(?:[«‹]\s)?[^\s、。，！？]*$|[\p{Ps}\p{Pi}¿¡]+$/u;
+const TRAILING_APOSTROPHE = /['’‘´`ʼ]$/;
 
 /** Divides all of `sentence` among its tokens, so that a line can break between any two cells. */
 export function createCells(sentence: string, tokens: Token[]): Cell[] {
@@ -35,6 +36,18 @@ export function createCells(sentence: string, tokens: Token[]): Cell[] {
     start = end;
     return cell;
   });
+}
+
+/** Groups the indexes of tokens that must share a line: an elided word, as in "l’été", and the next. */
+export function groupTokenIndexes(tokens: Token[]): number[][] {
+  const groups: number[][] = [];
+  tokens.forEach((token, index) => {
+    const previous = tokens[index - 1];
+    const followsElision = previous?.end === token.start && TRAILING_APOSTROPHE.test(previous.text);
+    if (followsElision) groups.at(-1)?.push(index);
+    else groups.push([index]);
+  });
+  return groups;
 }
 
 export function overlapsAny(range: TextRange, ranges: TextRange[]): boolean {

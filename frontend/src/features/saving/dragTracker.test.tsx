@@ -37,6 +37,14 @@ describe('createDragTracker', () => {
     expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
   });
 
+  it('tells an elided word from the word that shares its view', () => {
+    const tracker = createDragTracker(() => undefined);
+    const children = [{ children: [createElement(0, 0), createElement(50, 0)] }];
+    tracker.setContainer({ ...createElement(0, 0), children } as unknown as View);
+    tracker.startDrag({ x: 60, y: 10 }, tokenizeSentence('l’été', 'fr'));
+    expect(tracker.endDrag()).toMatchObject({ anchor: { text: 'été' } });
+  });
+
   it('reports an ended drag only once', () => {
     const tracker = startTrackedDrag();
     tracker.endDrag();

@@ -3,6 +3,7 @@ import type { View } from 'react-native';
 import { playHaptic } from '@/components/haptics';
 import type { Token } from '@/text/tokens';
 
+import { groupTokenIndexes } from './cells';
 import { findNearestFrameIndex, type Frame, type Point } from './selection';
 
 export interface Drag {
@@ -13,19 +14,24 @@ export interface Drag {
   focus: Token;
 }
 
-/** Returns the frames of the container's children, in the coordinates of its gesture events. */
-function measureChildren(container: View): Frame[] {
+/** Returns the frames of the tokens' views, in the coordinates of its gesture events. */
+function measureTokens(container: View, tokens: Token[]): Frame[] {
   const origin = container.getBoundingClientRect();
-  return Array.from(container.children, (child) => {
-    const { x, y, width, height } = child.getBoundingClientRect();
+  const groups = groupTokenIndexes(tokens);
+  const views = Array.from(container.children).flatMap((child, index) =>
+    groups[index]?.length === 1 ? [child] : Array.from(child.children),
+  );
+  return views.map((view) => {
+    const { x, y, width, height } = view.getBoundingClientRect();
     return { x: x - origin.x, y: y - origin.y, width, height };
   });
 }
 
 /**
- * Follows a drag over a container that has one child for each token. Its state is outside React,
- * because several gesture events can arrive between two renders. The children are measured when a
- * drag starts, so rendering pays for no layout event and no frame is ever out of date.
+ * Follows a drag over a container that has one child for each group of `groupTokenIndexes`. Its
+ * state is outside React, because several gesture events can arrive between two renders. The views
+ * are measured when a drag starts, so rendering pays for no layout event and no frame is ever
+ * out of date.
  */
 export function createDragTracker(onChange: (drag: Drag | null) => void) {
   let container: View | null = null;
@@ -41,7 +47,7 @@ export function createDragTracker(onChange: (drag: Drag | null) => void) {
   }
 
   function startDrag(point: Point, tokens: Token[]): void {
-    const frames = container ? measureChildren(container) : [];
+    const frames = container ? measureTokens(container, tokens) : [];
     const token = tokens[findNearestFrameIndex(frames, point)];
     if (!token) return;
     playHaptic('press');
