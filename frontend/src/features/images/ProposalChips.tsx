@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Touchable } from '@/components/Touchable';
 import type { ItemKind } from '@/database/schema/items';
@@ -44,11 +45,17 @@ export function ProposalChips({ page, kind, onToggle, onCorrect }: ProposalChips
             onLongPress={() => onCorrect(proposal)}
             style={[styles.chip, proposal.isSelected && styles.selectedChip]}
           >
+            <Icon
+              name={proposal.isSelected ? 'checkmark' : 'add'}
+              size={18}
+              color={proposal.isSelected ? 'onPrimary' : 'textSecondary'}
+            />
             <AppText
               variant="bodyLarge"
               weight="medium"
               color={proposal.isSelected ? 'onPrimary' : 'textPrimary'}
               language={language}
+              style={styles.label}
             >
               {createSurface(getProposalSpan(page, proposal).sentence, proposal.ranges)}
             </AppText>
@@ -65,11 +72,13 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radius.md,
     backgroundColor: colors.background,
   },
+  label: { flexShrink: 1 },
   selectedChip: { backgroundColor: colors.primary },
 }));
