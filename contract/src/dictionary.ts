@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { languageSchema } from './languages';
 
 export const MAX_HEADWORD_LENGTH = 200;
+export const MAX_PRECEDING_TEXT_LENGTH = 12;
 export const MAX_FOLLOWING_TEXT_LENGTH = 200;
 
 export const PARTS_OF_SPEECH = [
@@ -113,6 +114,11 @@ export const dictionaryQuerySchema = z.object({
     .max(MAX_HEADWORD_LENGTH)
     .describe('The word or phrase as it stands in the text, inflected or not.'),
   baseLang: languageSchema.default('en').describe('The preferred language of the glosses.'),
+  precedingText: z
+    .string()
+    .max(MAX_PRECEDING_TEXT_LENGTH)
+    .optional()
+    .describe('The characters right before headword, which tell Japanese homographs apart.'),
   followingText: z
     .string()
     .max(MAX_FOLLOWING_TEXT_LENGTH)
@@ -158,6 +164,9 @@ export type DictionaryPhrase = z.infer<typeof dictionaryPhraseSchema>;
 /** The best entry is at the top level. If only a phrase matched, that is the phrase's entry. */
 export const dictionaryResponseSchema = dictionaryEntrySchema.extend({
   otherEntries: z.array(dictionaryEntrySchema).describe('Other candidates, best first.'),
+  isPartialMatch: z
+    .boolean()
+    .describe('headword has no entry, and the entries are those of a part: "Tür" for "Haustür".'),
   phrase: dictionaryPhraseSchema
     .nullable()
     .describe(

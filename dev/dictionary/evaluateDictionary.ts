@@ -1,9 +1,11 @@
-import path from 'node:path';
-
 import type { PooledDatabase } from '@phrasefinch/backend/database/connection';
 import { lookUpWord } from '@phrasefinch/backend/dictionary/lookup/lookUpWord';
 import { createLookupKey } from '@phrasefinch/backend/dictionary/lookupKey';
-import { MAX_FOLLOWING_TEXT_LENGTH } from '@phrasefinch/contract/dictionary';
+import { resolveArgumentPath } from '@phrasefinch/backend/resolveArgumentPath';
+import {
+  MAX_FOLLOWING_TEXT_LENGTH,
+  MAX_PRECEDING_TEXT_LENGTH,
+} from '@phrasefinch/contract/dictionary';
 import { type Language, LANGUAGES } from '@phrasefinch/contract/languages';
 
 import { runWithDevDictionaries } from './devDictionaryDatabase';
@@ -35,12 +37,14 @@ async function evaluateLanguage(database: PooledDatabase, directory: string, lan
   for (const { text, tokens } of await readTreebank(directory, lang)) {
     const words = lang === 'ja' ? joinJapaneseInflections(tokens) : tokens;
     for (const token of words.filter(isEvaluated)) {
+      const precedingText = text.slice(0, token.start).slice(-MAX_PRECEDING_TEXT_LENGTH);
       const followingText = text.slice(token.end, token.end + MAX_FOLLOWING_TEXT_LENGTH);
       const startTime = performance.now();
       const response = await lookUpWord(database, {
         lang,
         baseLang,
         headword: token.form,
+        precedingText,
         followingText,
       });
       durationsMs.push(performance.now() - startTime);
@@ -72,7 +76,7 @@ if (directoryArgument === undefined) {
   process.exit(2);
 }
 
-const directory = path.resolve(process.env.INIT_CWD ?? '', directoryArgument);
+const directory = resolveArgumentPath(directoryArgument);
 await runWithDevDictionaries(undefined, async (database) => {
   const results: Record<string, object> = {};
   for (const language of LANGUAGES) {

@@ -1,10 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getButton } from './controls';
 import { getDevServers } from './devContext';
-import { createDirection } from './directions';
+import { signInWithDirection } from './directions';
 import { addTextMaterial } from './materials';
 import { getSentence } from './saving';
-import { signIn } from './session';
 
 /** Signs in, adds a text to a new direction, and ends in the Player. */
 export async function startWithText(
@@ -12,8 +12,7 @@ export async function startWithText(
   text: string,
   [baseName, targetName] = ['繁體中文', 'English'],
 ): Promise<void> {
-  await signIn(page);
-  await createDirection(page, baseName, targetName);
+  await signInWithDirection(page, baseName, targetName);
   await addTextMaterial(page, 'Notes', text);
 }
 
@@ -25,7 +24,7 @@ export async function openSentenceDetail(page: Page, sentence: string): Promise<
 
 /** Taps a word in Sentence Detail, and returns the sheet of its Dictionary Card. */
 export async function openDictionaryCard(page: Page, word: string): Promise<Locator> {
-  await page.getByRole('button', { name: word, exact: true }).first().tap();
+  await getButton(page, word).first().tap();
   const card = page.getByRole('dialog', { name: /^Dictionary/ });
   await card.waitFor();
   return card;
@@ -55,6 +54,8 @@ export async function serveLongEntry(page: Page): Promise<void> {
   };
   const entry = { ...common, headword: 'leave', reading: 'liːv', senses };
   await page.route(`${getDevServers(page).apiUrl}/dict?*`, (route) =>
-    route.fulfill({ json: { ...entry, otherEntries: [otherEntry], phrase: null } }),
+    route.fulfill({
+      json: { ...entry, otherEntries: [otherEntry], isPartialMatch: false, phrase: null },
+    }),
   );
 }

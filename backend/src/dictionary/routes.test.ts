@@ -75,9 +75,13 @@ beforeAll(async () => {
     }),
     createSourceEntry('ja', '人', [], { reading: 'じん', score: 52 }),
     createSourceEntry('ja', '人', [], { reading: 'ひと', score: 50 }),
+    createSourceEntry('en', 'breaded', [], { score: 42 }),
   ]);
   await importEntries(testServer.database, 'ecdict', [
-    createSourceEntry('en', 'bread', [], { glossLang: 'zh-Hans', senses: createSenses('面包') }),
+    createSourceEntry('en', 'bread', ['breaded'], {
+      glossLang: 'zh-Hans',
+      senses: createSenses('面包'),
+    }),
   ]);
   await importEntries(testServer.database, 'demo', [
     createSourceEntry('en', 'bread', [], { glossLang: 'zh-Hant', senses: createSenses('示範') }),
@@ -95,6 +99,7 @@ describe('GET /dict', () => {
       isGlossConverted: false,
       sources: ['wiktionary'],
       otherEntries: [],
+      isPartialMatch: false,
       phrase: null,
     });
   });
@@ -125,6 +130,7 @@ describe('GET /dict', () => {
     ['ja', '食べました', '食べる'],
     ['ja', '勉強した', '勉強'],
     ['ja', '話せる', '話す'],
+    ['ja', '話しそうだ', '話す'],
     ['ja', '静かな', '静か'],
     ['ja', '気をつけて', '気をつける'],
     ['ko', '먹었어요', '먹다'],
@@ -152,6 +158,27 @@ describe('GET /dict', () => {
   it('chooses a Japanese homograph by its reading in context', async () => {
     const { reading } = await getEntry({ lang: 'ja', headword: '人', followingText: 'が多い' });
     expect(reading).toBe('ひと');
+  });
+
+  it('chooses a Japanese homograph by the word before it', async () => {
+    const query = { precedingText: 'メキシコ', headword: '人', followingText: 'が多い' };
+    expect((await getEntry({ lang: 'ja', ...query })).reading).toBe('じん');
+  });
+
+  it.each<[Language, string, boolean]>([
+    ['de', 'Haustür', true],
+    ['ko', '뮤직비디오를', true],
+    ['zh-Hant', '書桌', true],
+    ['en', 'ferries', false],
+    ['ko', '학교에서', false],
+    ['ja', '勉強した', false],
+  ])('reports isPartialMatch for %s %s as %s', async (lang, headword, isPartialMatch) => {
+    expect(await getEntry({ lang, headword })).toMatchObject({ isPartialMatch });
+  });
+
+  it('prefers a lemma with glosses in the base language to a form with English ones', async () => {
+    const { headword } = await getEntry({ lang: 'en', baseLang: 'zh-Hans', headword: 'breaded' });
+    expect(headword).toBe('bread');
   });
 
   it('converts Chinese glosses to the base script, and says so', async () => {
@@ -243,8 +270,8 @@ describe('failures', () => {
     );
     const text = fc.string({ unit, maxLength: 12 });
     await fc.assert(
-      fc.asyncProperty(text, text, async (headword, followingText) => {
-        const response = await requestEntry({ lang, headword, followingText });
+      fc.asyncProperty(text, text, text, async (precedingText, headword, followingText) => {
+        const response = await requestEntry({ lang, precedingText, headword, followingText });
         expect(response.statusCode).toBeLessThan(500);
       }),
       { seed: 1, numRuns: 200 },

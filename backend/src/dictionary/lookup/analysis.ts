@@ -9,6 +9,8 @@ export interface Candidate {
   partOfSpeech?: PartOfSpeech;
   /** The reading in context, which tells Japanese homographs apart. */
   reading?: string;
+  /** The key leaves out a part of the text that has a meaning of its own. */
+  isPartial?: boolean;
 }
 
 /** The key of a longer expression, in a language without spaces. */

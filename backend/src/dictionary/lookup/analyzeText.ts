@@ -26,9 +26,10 @@ export async function analyzeText(
   language: Language,
   headword: string,
   followingText: string,
+  precedingText = '',
 ): Promise<Analysis> {
   const [restOfSentence = ''] = followingText.split(SENTENCE_END_PATTERN, 1);
-  if (language === 'ja') return analyzeJapanese(headword, restOfSentence);
+  if (language === 'ja') return analyzeJapanese(precedingText, headword, restOfSentence);
   if (isChinese(language)) return analyzeChinese(headword, restOfSentence);
   if (language === 'ko') return analyzeKorean(headword, restOfSentence);
   return analyzeEuropean(language, headword, restOfSentence);
@@ -50,5 +51,6 @@ export function listFallbackCandidates(language: Language, headword: string): Ca
   return characters.map((_, droppedCount) => ({
     key: characters.slice(0, characters.length - droppedCount).join(''),
     penalty: droppedCount * MISMATCH_PENALTY,
+    isPartial: droppedCount > 0,
   }));
 }

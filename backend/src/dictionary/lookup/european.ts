@@ -109,6 +109,7 @@ export function listEuropeanFallbacks(language: Language, key: string): Candidat
     ...listCompoundHeads(language, key).map((head, index) => ({
       key: head,
       penalty: (index + 1) * MISMATCH_PENALTY,
+      isPartial: true,
     })),
   ].filter((candidate) => candidate.key.length > 1);
 }

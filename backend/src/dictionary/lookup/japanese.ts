@@ -36,7 +36,9 @@ function getBaseForm(token: IpadicFeatures): string {
   return token.basic_form === '*' ? token.surface_form : token.basic_form;
 }
 
-function findPartOfSpeech({ pos, pos_detail_1: detail }: IpadicFeatures): PartOfSpeech | undefined {
+function findPartOfSpeech(token: IpadicFeatures): PartOfSpeech | undefined {
+  const { pos, pos_detail_1: detail, pos_detail_2: subdetail } = token;
+  if (detail === '接尾' && pos === '名詞') return subdetail === '助数詞' ? 'classifier' : 'affix';
   // IPADIC also files pronouns, counters and な-adjectives under nouns.
   if (pos === '名詞') return detail === '一般' || detail === '非自立' ? 'noun' : undefined;
   return PARTS_OF_SPEECH[pos];
@@ -51,9 +53,11 @@ function findReading(token: IpadicFeatures): string | undefined {
   );
 }
 
-function isEnding({ pos, pos_detail_1: detail, surface_form: surface }: IpadicFeatures): boolean {
+function isEnding(token: IpadicFeatures): boolean {
+  const { pos, pos_detail_1: detail, pos_detail_2: subdetail, surface_form: surface } = token;
   return (
     pos === '助動詞' ||
+    subdetail === '助動詞語幹' ||
     (pos === '動詞' && detail === '接尾') ||
     (detail === '接続助詞' && ['て', 'で', 'ば'].includes(surface))
   );
@@ -77,7 +81,9 @@ function listLemmaCandidates(tokens: IpadicFeatures[]): Candidate[] {
     prefix += token.surface_form;
     const droppedWords = tokens.slice(index + 1).filter(isContentWord);
     if (droppedWords.some((word) => word.basic_form !== 'する')) return [];
-    const penalty = droppedWords.length * INFLECTION_PENALTY;
+    // An adverb that is listed comes before its stem: 非常に is "very", and 非常 "emergency".
+    const dropsAdverbEnding = tokens[index + 1]?.pos_detail_1 === '副詞化';
+    const penalty = (droppedWords.length + Number(dropsAdverbEnding)) * INFLECTION_PENALTY;
     const partOfSpeech = index === 0 ? findPartOfSpeech(token) : undefined;
     const reading = index === 0 ? findReading(token) : undefined;
     const plainVerb = token.pos === '動詞' ? findPlainVerb(key) : undefined;
@@ -112,16 +118,37 @@ function findTokenIndex(tokens: IpadicFeatures[], offset: number): number {
   return length === offset ? lastIndex + 1 : -1;
 }
 
-export async function analyzeJapanese(headword: string, followingText: string): Promise<Analysis> {
+/** kuromoji throws on NUL and on some surrogate sequences. */
+function replaceUnsafeCharacters(text: string): string {
+  return text.replace(/[\p{C}\u{10000}-\u{10ffff}]/gu, '〓');
+}
+
+/** Returns the tokens of `text` as read after `prefix`, unless one token spans both. */
+function tokenizeAfter(
+  tokenizer: Tokenizer<IpadicFeatures>,
+  prefix: string,
+  text: string,
+): IpadicFeatures[] {
+  const tokens = tokenizer.tokenize(prefix + text);
+  const startIndex = findTokenIndex(tokens, prefix.length);
+  return startIndex > 0 ? tokens.slice(startIndex) : tokenizer.tokenize(text);
+}
+
+export async function analyzeJapanese(
+  precedingText: string,
+  headword: string,
+  followingText: string,
+): Promise<Analysis> {
   const tokenizer = await (tokenizerPromise ??= loadTokenizer());
-  // kuromoji throws on NUL and on some surrogate sequences.
-  const word = headword.replace(/[\p{C}\u{10000}-\u{10ffff}]/gu, '〓');
+  const word = replaceUnsafeCharacters(headword);
+  const prefix = /[\p{L}\p{N}]*$/u.exec(replaceUnsafeCharacters(precedingText))?.[0] ?? '';
   const context = /^[\p{L}\p{N}]*/u.exec(followingText.slice(0, MAX_COMPOUND_LENGTH))?.[0] ?? '';
   const safeContext = context.replace(/[\u{10000}-\u{10ffff}].*/u, '');
 
-  const tokens = tokenizer.tokenize(word + safeContext);
+  const tokens = tokenizeAfter(tokenizer, prefix, word + safeContext);
   const splitIndex = findTokenIndex(tokens, word.length);
-  const wordTokens = splitIndex > 0 ? tokens.slice(0, splitIndex) : tokenizer.tokenize(word);
+  const wordTokens =
+    splitIndex > 0 ? tokens.slice(0, splitIndex) : tokenizeAfter(tokenizer, prefix, word);
   const followingTokens =
     splitIndex > 0 ? tokens.slice(splitIndex) : tokenizer.tokenize(safeContext);
 

@@ -8,9 +8,13 @@ import { INFLECTION_PENALTY, MISMATCH_PENALTY } from '../scores';
 
 /** Korean idioms are short, and each word after the first costs an analysis. */
 const MAX_FOLLOWING_WORD_COUNT = 3;
+/** A particle or an ending seldom has more syllables. */
+const MAX_ENDING_LENGTH = 2;
 const PREDICATE_TAGS = new Set<POS>(['VV', 'VA', 'VX', 'VCN', 'XSV', 'XSA']);
 /** Particles, endings and the copula, which attach to a word without changing its entry. */
 const GRAMMATICAL_TAG_PATTERN = /^(?:J|E|VCP)/;
+/** Common nouns and names, as the later parts of a compound are. */
+const COMPOUND_PART_TAGS = new Set<POS>(['NNG', 'NNP']);
 const PARTS_OF_SPEECH: Partial<Record<POS, PartOfSpeech>> = {
   NNG: 'noun',
   NNB: 'noun',
@@ -36,6 +40,7 @@ function listLemmaCandidates(analyzer: Garu, key: string): Candidate[] {
         key: createLookupKey(PREDICATE_TAGS.has(pos) ? `${prefix}다` : prefix),
         penalty: (stem.length - 1 - index) * MISMATCH_PENALTY,
         partOfSpeech: index === 0 ? PARTS_OF_SPEECH[pos] : undefined,
+        isPartial: stem.slice(index + 1).some((morpheme) => COMPOUND_PART_TAGS.has(morpheme.pos)),
       };
     })
     .reverse();
@@ -51,7 +56,8 @@ export function listKoreanFallbacks(key: string): Candidate[] {
     for (let length = word.length - start; length >= minLength; length--) {
       const part = word.slice(start, start + length);
       const penalty = (word.length - length + Number(start > 0) / 2) * MISMATCH_PENALTY;
-      candidates.push({ key: part, penalty }, { key: `${part}다`, penalty });
+      const isPartial = start > 0 || word.length - length > MAX_ENDING_LENGTH;
+      candidates.push({ key: part, penalty, isPartial }, { key: `${part}다`, penalty, isPartial });
     }
   }
   return candidates;

@@ -15,8 +15,14 @@ import { findMatches, type Match } from '../repository';
 
 const MAX_ENTRY_COUNT = 4;
 
-/** A word's entries, best first. The phrase depends on the sentence, so it is not cached. */
-export type EntryCache = LRUCache<string, DictionaryEntry[]>;
+interface WordEntries {
+  /** Best first. */
+  entries: DictionaryEntry[];
+  isPartialMatch: boolean;
+}
+
+/** The phrase depends on the sentence, so it is not cached. */
+export type EntryCache = LRUCache<string, WordEntries>;
 
 /** Returns the space that a client left out, as in headword "make" and followingText "do with". */
 function getMissingSeparator({ lang, headword, followingText }: DictionaryQuery): string {
@@ -43,16 +49,19 @@ function createEntries(
   matches: Match[],
   candidates: Candidate[],
   query: DictionaryQuery,
-): DictionaryEntry[] {
-  return rankMatches(matches, candidates, query)
-    .slice(0, MAX_ENTRY_COUNT)
-    .map((match) => createEntry(match, query.baseLang));
+): WordEntries {
+  const bestMatches = rankMatches(matches, candidates, query).slice(0, MAX_ENTRY_COUNT);
+  const bestCandidate = candidates.find(({ key }) => key === bestMatches[0]?.key);
+  return {
+    entries: bestMatches.map((match) => createEntry(match, query.baseLang)),
+    isPartialMatch: bestCandidate?.isPartial ?? false,
+  };
 }
 
 async function findFallbackEntries(
   database: PooledDatabase,
   query: DictionaryQuery,
-): Promise<DictionaryEntry[]> {
+): Promise<WordEntries> {
   const candidates = listFallbackCandidates(query.lang, query.headword);
   return createEntries(await searchAnalysis(database, query, { candidates }), candidates, query);
 }
@@ -63,31 +72,31 @@ export async function lookUpWord(
   query: DictionaryQuery,
   cache?: EntryCache,
 ): Promise<DictionaryResponse | undefined> {
-  const { lang, baseLang, headword } = query;
+  const { lang, baseLang, headword, precedingText, followingText } = query;
   const separator = getMissingSeparator(query);
-  const analysis = await analyzeText(lang, headword, separator + query.followingText);
+  const analysis = await analyzeText(lang, headword, separator + followingText, precedingText);
   const { candidates } = analysis;
   const cacheKey = JSON.stringify([lang, baseLang, headword, candidates]);
-  let entries = cache?.get(cacheKey);
+  let word = cache?.get(cacheKey);
 
   const matches = await searchAnalysis(
     database,
     query,
-    entries ? { ...analysis, candidates: [] } : analysis,
+    word ? { ...analysis, candidates: [] } : analysis,
   );
   const { headwordMatches, longestPhrase } = findPhrases(matches, analysis, headword + separator);
-  if (!entries) {
+  if (!word) {
     const wordMatches = matches.filter((match) => candidates.some(({ key }) => key === match.key));
-    entries = createEntries([...wordMatches, ...headwordMatches], candidates, query);
-    if (entries.length === 0) entries = await findFallbackEntries(database, query);
-    cache?.set(cacheKey, entries);
+    word = createEntries([...wordMatches, ...headwordMatches], candidates, query);
+    if (word.entries.length === 0) word = await findFallbackEntries(database, query);
+    cache?.set(cacheKey, word);
   }
 
-  const [phraseEntry] = createEntries(longestPhrase?.matches ?? [], [], query);
+  const [phraseEntry] = createEntries(longestPhrase?.matches ?? [], [], query).entries;
   const phrase =
     longestPhrase && phraseEntry
       ? { entry: phraseEntry, followingRanges: longestPhrase.followingRanges }
       : null;
-  const [bestEntry = phraseEntry, ...otherEntries] = entries;
-  return bestEntry && { ...bestEntry, otherEntries, phrase };
+  const [bestEntry = phraseEntry, ...otherEntries] = word.entries;
+  return bestEntry && { ...bestEntry, otherEntries, isPartialMatch: word.isPartialMatch, phrase };
 }

@@ -42,6 +42,12 @@ function calculateCasePenalty(tappedText: string, headword: string): number {
   return isCapitalized(word) ? SPELLING_PENALTY : MISMATCH_PENALTY;
 }
 
+/** The analyzer guesses the reading of a word that stands alone, but is sure of a suffix's. */
+function calculateReadingPenalty(match: Match, candidate?: Candidate): number {
+  if (!candidate?.reading || candidate.reading === match.reading) return 0;
+  return candidate.partOfSpeech === 'affix' ? MISMATCH_PENALTY : INFLECTION_PENALTY;
+}
+
 function scoreMatch(match: Match, tappedText: string, candidate?: Candidate): ScoredMatch {
   const partOfSpeech = match.formPartOfSpeech ?? candidate?.partOfSpeech;
   const hasOtherPartOfSpeech =
@@ -51,7 +57,7 @@ function scoreMatch(match: Match, tappedText: string, candidate?: Candidate): Sc
     match.formPenalty +
     (candidate?.penalty ?? 0) +
     (hasOtherPartOfSpeech ? MISMATCH_PENALTY : 0) +
-    (candidate?.reading && candidate.reading !== match.reading ? INFLECTION_PENALTY : 0) +
+    calculateReadingPenalty(match, candidate) +
     calculateCasePenalty(tappedText, match.headword);
   return { match, score: match.score - penalty, partOfSpeech };
 }
@@ -59,6 +65,12 @@ function scoreMatch(match: Match, tappedText: string, candidate?: Candidate): Sc
 /** On a tie the shorter headword wins: "make do with" before "make do with something". */
 function compareMatches(first: ScoredMatch, second: ScoredMatch): number {
   return second.score - first.score || first.match.headword.length - second.match.headword.length;
+}
+
+/** Of two words that are about as likely, the one with glosses in the base language comes first. */
+function penalizeFallbackGloss(scored: ScoredMatch, baseLang: Language): ScoredMatch {
+  const isFallback = scored.match.glossLang === 'en' && baseLang !== 'en';
+  return isFallback ? { ...scored, score: scored.score - INFLECTION_PENALTY } : scored;
 }
 
 /** Lower is better: the base language before English, then real data before the demo's. */
@@ -137,6 +149,8 @@ export function rankMatches(
     .flatMap((group) => mergeHomographs(selectDictionary(group, baseLang)))
     .sort(compareMatches)
     .filter(({ score }, index) => index === 0 || score >= MIN_ALTERNATIVE_SCORE)
+    .map((scored) => penalizeFallbackGloss(scored, baseLang))
+    .sort(compareMatches)
     .map(({ match }) => match);
 }
 

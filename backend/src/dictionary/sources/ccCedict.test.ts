@@ -29,6 +29,11 @@ it('moves a surname last and drops classifiers', async () => {
   expect(entry?.senses.map(({ gloss }) => gloss)).toEqual(['horse', 'surname Ma']);
 });
 
+it('puts the everyday sense of a grammar word first', async () => {
+  const [entry] = await readFixture('cc-cedict', '跟 跟 [gen1] /heel/to go with/with/');
+  expect(entry?.senses.map(({ gloss }) => gloss)).toEqual(['with', 'heel', 'to go with']);
+});
+
 it('turns a variant into a form of the standard spelling', async () => {
   const [entry] = await readFixture('cc-cedict', '喫 吃 [chi1] /variant of 吃[chi1]/');
   expect(entry).toMatchObject({

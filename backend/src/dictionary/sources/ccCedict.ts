@@ -28,6 +28,19 @@ const REFERENCE_PATTERN = /(?:([^\s|(,:]+)\|)?([^\s|[(,:]+)\[[^\]]*\]/g;
 const VARIANT_PATTERN = /^(?:\w+ )?variant of (\p{Script=Han}+)$/u;
 const MINOR_GLOSS_PATTERN =
   /^(?:\((?:archaic|classical|literary|old|dialect)\)|surname |used in |(?:\w+ )?variant of |(?:also|Taiwan) (?:pr\.|written) |see )/;
+/** Grammar words whose everyday sense CC-CEDICT lists after a literal one: 被 opens with "quilt". */
+const MAIN_GLOSS_PATTERNS = new Map([
+  ['被', /passive voice/],
+  ['把', /object before the verb/],
+  ['在', /^\(of sb or sth\) to be/],
+  ['跟', /^with$/],
+  ['才', /only then/],
+  ['所', /^that which/],
+  ['則', /but; then/],
+  ['讓', /^to let/],
+  ['裡', /^inside/],
+  ['比', /\bthan\b/],
+]);
 const TONE_MARKS = ['\u0304', '\u0301', '\u030c', '\u0300', ''];
 
 /** Turns "nu:3 hai2" into "nǚ hái". The mark goes on a, e or the o of ou, else the last vowel. */
@@ -81,15 +94,18 @@ function createEntry(record: CedictRecord, lang: ChineseLanguage): SourceEntry {
       : [];
   });
   const ownGlosses = glosses.filter((gloss) => !VARIANT_PATTERN.test(gloss));
+  const mainGlossPattern = MAIN_GLOSS_PATTERNS.get(record.traditional);
+  const orderedGlosses = moveToFront(
+    moveToFront(ownGlosses, (gloss) => !MINOR_GLOSS_PATTERN.test(gloss)),
+    (gloss) => mainGlossPattern?.test(gloss) ?? false,
+  );
   return {
     lang,
     glossLang: 'en',
     headword,
     reading,
     score: estimateScore(record),
-    senses: moveToFront(ownGlosses, (gloss) => !MINOR_GLOSS_PATTERN.test(gloss)).map((gloss) =>
-      createSense(gloss),
-    ),
+    senses: orderedGlosses.map((gloss) => createSense(gloss)),
     forms: [{ form: otherSpelling, penalty: INFLECTION_PENALTY, reading }, ...variantForms],
   };
 }

@@ -11,6 +11,8 @@ was,,,be的过去式,,0,0,
 see,si:,,"n. 教区\nvt. 看见, 查看, 参观, 理解",5,50,60,p:saw
 stall,,,"n. 厩, 货摊",,0,0,
 can,,,"vt. 装罐",2,0,0,
+nominated,,,a. 被提名的,,10000,0,0:nominate/1:dp
+nominal,,,a. 名义上的,,10000,0,
 go to,,,[计] 转到,,0,0,
 `;
 
@@ -48,6 +50,10 @@ it.each([
   ['was', 'be'],
 ])('turns the note on %s into a form of %s', (form, headword) => {
   expect(findEntry(form)).toMatchObject({ senses: [], forms: [{ form, headword }] });
+});
+
+it('scores a rare participle below another word of its rank', () => {
+  expect([findEntry('nominated')?.score, findEntry('nominal')?.score]).toEqual([35, 40]);
 });
 
 it('puts the most frequent part of speech first', () => {

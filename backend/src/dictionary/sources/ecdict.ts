@@ -16,7 +16,7 @@ import { createSense, moveToFront, removeAsides } from './glosses';
 import { getDefinition, listExamples, loadWordNet, type WordNetSense } from './wordnet';
 import { pipeThrough, readText } from '../importing/readInput';
 import type { SourceEntry } from '../importing/sourceEntry';
-import { calculateScore, RARE_WORD_SCORE } from '../scores';
+import { calculateScore, RARE_WORD_SCORE, SPELLING_PENALTY } from '../scores';
 
 const COLUMNS = [
   'word',
@@ -32,6 +32,9 @@ type EcdictRow = Record<(typeof COLUMNS)[number], string>;
 
 /** A typical frequency rank for each number of Collins stars, for words with no rank of their own. */
 const COLLINS_RANKS: Record<string, number> = { 5: 400, 4: 1_200, 3: 2_500, 2: 5_000, 1: 10_000 };
+/** Past this rank, a participle such as "nominated" is seldom an adjective in its own right. */
+const MAX_COMMON_PARTICIPLE_RANK = 6_000;
+const PAST_FORM_PATTERN = /(?:^|\/)1:\w*[dp]/;
 const TERMS_PER_SENSE = 3;
 const MAX_TERMS_PER_LINE = 9;
 const MAX_ROW_LENGTH = 1_000_000;
@@ -119,12 +122,14 @@ function createChineseSenses(lines: TranslationLine[], englishSenses: Sense[]): 
   return senses;
 }
 
-function estimateScore({ bnc, frq, collins }: EcdictRow): number {
+function estimateScore({ bnc, frq, collins, exchange }: EcdictRow): number {
   const corpusRanks = [bnc, frq]
     .map((rank) => Number(rank.replaceAll(',', '')))
     .filter((rank) => rank > 0);
   const rank = corpusRanks.length > 0 ? Math.min(...corpusRanks) : COLLINS_RANKS[collins];
-  return rank ? calculateScore(rank) : RARE_WORD_SCORE;
+  if (!rank) return RARE_WORD_SCORE;
+  const isRareParticiple = rank > MAX_COMMON_PARTICIPLE_RANK && PAST_FORM_PATTERN.test(exchange);
+  return calculateScore(rank) - (isRareParticiple ? SPELLING_PENALTY : 0);
 }
 
 function createEntries(

@@ -1,6 +1,7 @@
 import type { PartOfSpeech, Sense } from '@phrasefinch/contract/dictionary';
 
 const MAX_GLOSS_LENGTH = 48;
+const MAX_GLOSS_PART_COUNT = 3;
 const ASIDE_PATTERN = /\s*(?:\([^()]*\)|\[[^[\]]*\]|\{[^{}]*\})/g;
 
 export function removeAsides(text: string): string {
@@ -17,7 +18,7 @@ export function createSense(
   const definition = fullText.trim();
   const mainText = removeAsides(definition).replace(/^[\s,;:]+|[\s,;:]+$/g, '');
   const [firstPart = '', ...otherParts] = /\p{L}/u.test(mainText)
-    ? mainText.split('; ')
+    ? mainText.split('; ', MAX_GLOSS_PART_COUNT)
     : [definition];
   let gloss = firstPart;
   for (const part of otherParts) {

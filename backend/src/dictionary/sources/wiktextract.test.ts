@@ -21,6 +21,16 @@ it('shortens a gloss, and keeps the whole as the definition', async () => {
   ]);
 });
 
+it('keeps three synonyms in a gloss', async () => {
+  const [entry] = await readRecord({ senses: [{ glosses: ['big; large; great; huge'] }] });
+  expect(entry?.senses[0]?.gloss).toBe('big; large; great');
+});
+
+it('scores a numeral as a common word', async () => {
+  const [entry] = await readRecord({ word: 'dos', pos: 'num', senses: [{ glosses: ['two'] }] });
+  expect(entry?.score).toBe(48);
+});
+
 it('moves obsolete senses last', async () => {
   const senses = [{ glosses: ['to wend'], tags: ['obsolete'] }, { glosses: ['to go'] }];
   const [entry] = await readRecord({ senses });

@@ -3,6 +3,7 @@ import { isSpacedLanguage, type Language } from '@phrasefinch/contract/languages
 import type { WiktextractRecord, WiktextractSense } from './wiktextractRecord';
 import {
   calculateScore,
+  COMMON_WORD_SCORE,
   FUNCTION_WORD_SCORE,
   INFLECTION_PENALTY,
   MISMATCH_PENALTY,
@@ -38,6 +39,7 @@ export function estimateScore({ word, pos, senses }: WiktextractRecord): number 
   if (CORE_VERBS.has(word))
     return FUNCTION_WORD_SCORE + INFLECTION_PENALTY + Number(pos === 'verb');
   if (CLOSED_CLASS_PATTERN.test(pos)) return FUNCTION_WORD_SCORE - Number(pos === 'pron');
+  if (pos === 'num') return COMMON_WORD_SCORE;
   if (pos === 'adv' && word.length <= MAX_FUNCTION_ADVERB_LENGTH) return FUNCTION_WORD_SCORE - 2;
   return calculateScore(SINGLE_SENSE_RANK / Math.min(senseCount, MAX_COUNTED_SENSES));
 }

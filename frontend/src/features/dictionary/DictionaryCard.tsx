@@ -18,7 +18,7 @@ import { EntryChips } from './EntryChips';
 import { getSpokenText } from './entryFields';
 import { EntryHeading } from './EntryHeading';
 import { EntrySources } from './EntrySources';
-import { createPhraseSpan, getFollowingText } from './lookup';
+import { createPhraseSpan, getSurroundingText } from './lookup';
 import { MissingEntry } from './MissingEntry';
 import { PhraseOffer } from './PhraseOffer';
 import { SaveAction } from './SaveAction';
@@ -47,7 +47,7 @@ function SpanCard({ span, onClose }: DictionaryCardProps) {
   const lookup = useDictionaryLookup({
     surface: createSurface(span.sentence, span.ranges),
     kind: getSpanKind(span, targetLang),
-    followingText: getFollowingText(span),
+    ...getSurroundingText(span),
   });
   const { phrase } = lookup;
   const tappedSubject = useCardSubject(span, lookup.entries);

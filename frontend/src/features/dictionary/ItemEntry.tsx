@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { QueryView } from '@/components/QueryView';
 import { Separator } from '@/components/Separator';
 import { useDatabaseQuery } from '@/database/queries';
 import type { Item } from '@/database/schema/items';
+import type { Span } from '@/features/bank/saveItem';
 import { useDirection, useRepository } from '@/features/directions/activeDirection';
 
 import { createDictionaryRepository } from './dictionaryRepository';
@@ -11,6 +13,7 @@ import { EntryChips } from './EntryChips';
 import { createEntryFields } from './entryFields';
 import { EntryHeading } from './EntryHeading';
 import { EntrySources } from './EntrySources';
+import { getSurroundingText } from './lookup';
 import { MissingEntry } from './MissingEntry';
 import { SenseList } from './SenseList';
 import { useDictionaryLookup } from './useDictionaryLookup';
@@ -19,16 +22,24 @@ import { useMeaningUpdates } from './useMeaningUpdates';
 
 /** The content of Word Detail's "Entry" tab. Tapping a sense makes it the item's meaning. */
 export function ItemEntry({ item }: { item: Item }) {
+  const repository = useRepository(createDictionaryRepository);
+  const spanQuery = useDatabaseQuery(['latestSpan', item.id], () =>
+    repository.findLatestSpan(item.id),
+  );
+  return (
+    <QueryView query={spanQuery} isCompact>
+      {(span) => <EntryCard item={item} span={span} />}
+    </QueryView>
+  );
+}
+
+function EntryCard({ item, span }: { item: Item; span: Span | null }) {
   const { t } = useTranslation();
   const { targetLang } = useDirection();
-  const repository = useRepository(createDictionaryRepository);
   const { surface, kind } = item;
-  const lookup = useDictionaryLookup({ surface, kind });
+  const lookup = useDictionaryLookup({ surface, kind, ...(span && getSurroundingText(span)) });
   const { entry, selectIndex } = useEntrySelection(lookup.entries, item);
   const { replaceFields, fillEmptyMeaning } = useMeaningUpdates(surface);
-  const { data: sentence } = useDatabaseQuery(['latestSentence', item.id], () =>
-    repository.findLatestSentence(item.id),
-  );
 
   if (!entry) {
     return (
@@ -36,7 +47,7 @@ export function ItemEntry({ item }: { item: Item }) {
         <MissingEntry
           lookup={lookup}
           surface={surface}
-          sentence={sentence ?? surface}
+          sentence={span?.sentence ?? surface}
           isSaved
           onAiMeaning={fillEmptyMeaning}
         />

@@ -12,10 +12,11 @@ import { describeError } from '@/i18n/describeError';
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
+import { PartEntry } from './PartEntry';
 import type { DictionaryLookup } from './useDictionaryLookup';
 
 interface MissingEntryProps {
-  lookup: Pick<DictionaryLookup, 'status' | 'error' | 'retryLookup'>;
+  lookup: Pick<DictionaryLookup, 'status' | 'partEntry' | 'error' | 'retryLookup'>;
   surface: string;
   sentence: string;
   isSaved: boolean;
@@ -33,7 +34,7 @@ interface Explanation {
 
 /** What stands in place of the senses while a lookup is running, or when it found nothing. */
 export function MissingEntry({
-  lookup: { status, error, retryLookup },
+  lookup: { status, partEntry, error, retryLookup },
   surface,
   sentence,
   isSaved,
@@ -82,6 +83,7 @@ export function MissingEntry({
           </AppText>
         </View>
       </View>
+      {partEntry && <PartEntry entry={partEntry} />}
       {status === 'offline' || status === 'failed' ? (
         <TextButton label={t('common.tryAgain')} onPress={retryLookup} />
       ) : (

@@ -1,5 +1,5 @@
 import type { DictionaryEntry, Sense } from '@phrasefinch/contract/dictionary';
-import type { Language } from '@phrasefinch/contract/languages';
+import { isSpacedLanguage, type Language } from '@phrasefinch/contract/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +12,8 @@ import { Touchable } from '@/components/Touchable';
 import { useDirection } from '@/features/directions/activeDirection';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
+
+import { createSenseText } from './senseText';
 
 const COLLAPSED_SENSE_COUNT = 3;
 const MAX_EXAMPLE_COUNT = 2;
@@ -83,6 +85,7 @@ function SenseRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { targetLang } = useDirection();
+  const { parts, definition } = createSenseText(sense);
   return (
     <Touchable
       role="radio"
@@ -96,14 +99,22 @@ function SenseRow({
             <Pill label={t(`dictionary.partOfSpeech.${sense.partOfSpeech}`)} tone="primary" />
           )}
           <AppText variant="bodyLarge" weight="bold" language={glossLang} style={styles.gloss}>
-            {sense.gloss}
+            {parts.map(({ text, isAside }, index) =>
+              isAside ? (
+                <AppText key={index} color="textSecondary" language={glossLang}>
+                  {text}
+                </AppText>
+              ) : (
+                text
+              ),
+            )}
           </AppText>
         </View>
-        {sense.definition ? <AppText>{sense.definition}</AppText> : null}
+        {definition ? <AppText>{definition}</AppText> : null}
         {sense.examples.slice(0, MAX_EXAMPLE_COUNT).map(({ text, translation }, index) => (
           <View key={index}>
             <AppText color="textSecondary" language={targetLang}>
-              {t('dictionary.example', { text })}
+              {isSpacedLanguage(targetLang) ? t('dictionary.example', { text }) : text}
             </AppText>
             {translation ? (
               <AppText variant="secondary" color="textSecondary" language={glossLang}>
@@ -136,9 +147,10 @@ const useStyles = createThemedStyles((colors) => ({
   glossLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  gloss: { flexShrink: 1 },
+  // It wraps beside the pill, and moves below it only if large text leaves too little room.
+  gloss: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
 }));

@@ -4,6 +4,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import { dictEntries } from '@/database/schema/dictEntries';
 import { contexts, type Item, items } from '@/database/schema/items';
 import type { DirectionScope } from '@/database/scope';
+import type { Span } from '@/features/bank/saveItem';
 import { type ItemChanges, writeItemFields } from '@/features/bank/writeItemFields';
 import { createMatchKey } from '@/text/matchKey';
 
@@ -60,15 +61,15 @@ export function createDictionaryRepository({ database, direction, getNow }: Dire
     return row ? { item: row.item, hasSentence: row.contextSentence !== null } : null;
   }
 
-  async function findLatestSentence(itemId: string): Promise<string | null> {
+  async function findLatestSpan(itemId: string): Promise<Span | null> {
     const [row] = await database
-      .select({ sentence: contexts.sentence })
+      .select({ sentence: contexts.sentence, ranges: contexts.ranges })
       .from(contexts)
       .innerJoin(items, eq(items.id, contexts.itemId))
       .where(and(isInDirection, eq(items.id, itemId)))
       .orderBy(desc(contexts.createdAt))
       .limit(1);
-    return row?.sentence ?? null;
+    return row ?? null;
   }
 
   /** Reads and writes in one transaction, because the learner can edit the item at any time. */
@@ -106,7 +107,7 @@ export function createDictionaryRepository({ database, direction, getNow }: Dire
     listCachedEntries,
     cacheEntries,
     findSavedState,
-    findLatestSentence,
+    findLatestSpan,
     fillNullFields,
     fillEmptyMeaning,
     replaceFields,

@@ -17,8 +17,15 @@ describe('createEntryFields', () => {
     expect(createEntryFields('went', GO, 'en').reading).toBeUndefined();
   });
 
-  it('gives an inflected Japanese word the kana of its lemma', () => {
-    expect(createEntryFields('食べました', TABERU, 'ja').reading).toBe('たべる');
+  it.each([
+    ['食べました', '食べる', 'たべる', 'たべました'],
+    ['盛り上げて', '盛り上げる', 'もりあげる', 'もりあげて'],
+    ['勉強した', '勉強', 'べんきょう', 'べんきょうした'],
+    ['美味しかった', 'おいしい', 'おいしい', 'おいしい'],
+    ['来なかった', '来る', 'くる', undefined],
+  ])('reads %s, a form of %s (%s), as %s', (surface, headword, reading, expected) => {
+    const entry = createTestEntry(headword, ['gloss'], reading);
+    expect(createEntryFields(surface, entry, 'ja').reading).toBe(expected);
   });
 });
 

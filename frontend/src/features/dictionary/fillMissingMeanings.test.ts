@@ -52,6 +52,22 @@ it('does not give a phrase the meaning of its first word', async () => {
   expect(await findItem('駅まで歩く')).toMatchObject({ meaning: '', lemma: null });
 });
 
+it('does not give a compound the meaning of its part', async () => {
+  await saveMarkedSpan(scope, 'A [micro-bakery] opened.');
+  await fillMissingMeanings(scope, { client });
+  expect(await findItem('micro-bakery')).toMatchObject({ meaning: '', lemma: null });
+});
+
+it('sends the text around the item with its lookup', async () => {
+  await saveMarkedSpan(scope, 'The [bakery] is open.');
+  await fillMissingMeanings(scope, { client });
+  const { searchParams } = new URL(String(fetch.mock.calls[0]?.[0]));
+  expect(Object.fromEntries(searchParams)).toMatchObject({
+    precedingText: 'The ',
+    followingText: ' is open.',
+  });
+});
+
 it('asks only once about a word with no entry', async () => {
   await saveMarkedSpan(scope, 'A [zyzzyva].');
   await fillMissingMeanings(scope, { client });

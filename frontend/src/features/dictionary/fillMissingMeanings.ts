@@ -8,7 +8,7 @@ import { createItemRepository } from '@/features/bank/itemRepository';
 
 import { createDictionaryRepository } from './dictionaryRepository';
 import { createEntryFields } from './entryFields';
-import { fetchLookupResult } from './lookup';
+import { fetchLookupResult, getSurroundingText } from './lookup';
 
 export const MEANING_BATCH_SIZE = 20;
 
@@ -34,8 +34,14 @@ export async function fillMissingMeanings(
     const cachedEntries = await repository.listCachedEntries(item.surface);
     if (cachedEntries.length > 0) return cachedEntries;
     if (!client) return null;
+    const span = await repository.findLatestSpan(item.id);
+    const request = {
+      surface: item.surface,
+      kind: item.kind,
+      ...(span && getSurroundingText(span)),
+    };
     try {
-      const { entries } = await fetchLookupResult(client, scope.direction, item, signal);
+      const { entries } = await fetchLookupResult(client, scope.direction, request, signal);
       await repository.cacheEntries(item.surface, entries);
       return entries;
     } catch (error) {

@@ -2,11 +2,16 @@ import type { Language } from '@phrasefinch/contract/languages';
 
 import { parseSpan } from '@/features/bank/testing/spans';
 
-import { createLookupResult, createPhraseSpan, getFollowingText } from './lookup';
+import { createLookupResult, createPhraseSpan, getSurroundingText } from './lookup';
 import { createTestEntry } from './testing/entries';
 
 function listPhraseHeadwords(surface: string, headword: string, language: Language): string[] {
-  const response = { ...createTestEntry(headword, ['gloss']), otherEntries: [], phrase: null };
+  const response = {
+    ...createTestEntry(headword, ['gloss']),
+    otherEntries: [],
+    isPartialMatch: false,
+    phrase: null,
+  };
   const { entries } = createLookupResult(response, { surface, kind: 'phrase' }, language);
   return entries.map((entry) => entry.headword);
 }
@@ -15,10 +20,20 @@ describe('createLookupResult', () => {
   it('gives a word no entry if only its longer phrase matched', () => {
     const entry = createTestEntry('por favor', ['please']);
     const phrase = { entry, followingRanges: [{ start: 0, end: 6 }] };
-    const response = { ...entry, otherEntries: [], phrase };
+    const response = { ...entry, otherEntries: [], isPartialMatch: false, phrase };
     expect(createLookupResult(response, { surface: 'por', kind: 'word' }, 'es')).toEqual({
       entries: [],
       phrase,
+    });
+  });
+
+  it('keeps the entry of a part out of the entries', () => {
+    const entry = createTestEntry('Tür', ['door']);
+    const response = { ...entry, otherEntries: [], isPartialMatch: true, phrase: null };
+    expect(createLookupResult(response, { surface: 'Haustür', kind: 'word' }, 'de')).toEqual({
+      entries: [],
+      partEntry: entry,
+      phrase: null,
     });
   });
 
@@ -59,6 +74,15 @@ describe('createPhraseSpan', () => {
   });
 });
 
-it('starts the following text after the last range', () => {
-  expect(getFollowingText(parseSpan('I [picked] it [up] today.'))).toBe(' today.');
+describe('getSurroundingText', () => {
+  it('leaves out the gap of a span', () => {
+    expect(getSurroundingText(parseSpan('I [picked] it [up] today.'))).toEqual({
+      precedingText: 'I ',
+      followingText: ' today.',
+    });
+  });
+
+  it('does not cut the preceding text inside an emoji', () => {
+    expect(getSurroundingText(parseSpan('😀😀😀😀😀😀 [yes]')).precedingText).toBe('😀😀😀😀😀 ');
+  });
 });

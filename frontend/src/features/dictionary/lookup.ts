@@ -1,7 +1,8 @@
-import type {
-  DictionaryEntry,
-  DictionaryPhrase,
-  DictionaryResponse,
+import {
+  type DictionaryEntry,
+  type DictionaryPhrase,
+  type DictionaryResponse,
+  MAX_PRECEDING_TEXT_LENGTH,
 } from '@phrasefinch/contract/dictionary';
 import { isSpacedLanguage, type Language } from '@phrasefinch/contract/languages';
 
@@ -17,6 +18,8 @@ import { tokenizeSentence } from '@/text/tokens';
 export interface LookupRequest {
   surface: string;
   kind: ItemKind;
+  /** The characters before the surface, which tell Japanese homographs apart. */
+  precedingText?: string;
   /** The rest of the sentence, in which the dictionary looks for a longer phrase. */
   followingText?: string;
 }
@@ -24,10 +27,14 @@ export interface LookupRequest {
 export interface LookupResult {
   /** Best first, and empty if the surface has no entry. */
   entries: DictionaryEntry[];
+  /** The entry of a part of a surface that has none itself. It never becomes the meaning. */
+  partEntry?: DictionaryEntry;
   phrase: DictionaryPhrase | null;
 }
 
-/** In a language without spaces, the backend answers an unlisted text with its longest prefix. */
+const LEADING_LOW_SURROGATE = /^[\udc00-\udfff]/;
+
+/** In a language without spaces, the backend also takes a word with its particles for that word. */
 function coversWholePhrase(entry: DictionaryEntry, surface: string, language: Language): boolean {
   if (isSpacedLanguage(language) || surface.includes(GAP_SEPARATOR)) return true;
   const text = createMatchKey(surface, language);
@@ -42,7 +49,8 @@ export function createLookupResult(
   language: Language,
 ): LookupResult {
   if (!response) return { entries: [], phrase: null };
-  const { otherEntries, phrase, ...bestEntry } = response;
+  const { otherEntries, isPartialMatch, phrase, ...bestEntry } = response;
+  if (isPartialMatch) return { entries: [], partEntry: bestEntry, phrase };
   // If only the longer phrase matched, the response repeats it as the best entry.
   if (phrase?.entry.headword === bestEntry.headword && otherEntries.length === 0) {
     return { entries: [], phrase };
@@ -59,8 +67,8 @@ export async function fetchLookupResult(
   request: LookupRequest,
   signal?: AbortSignal,
 ): Promise<LookupResult> {
-  const { surface, followingText = '' } = request;
-  const query = { lang: targetLang, baseLang, headword: surface, followingText };
+  const { surface, precedingText = '', followingText = '' } = request;
+  const query = { lang: targetLang, baseLang, headword: surface, precedingText, followingText };
   return createLookupResult(await fetchDictionaryEntry(client, query, signal), request, targetLang);
 }
 
@@ -68,8 +76,15 @@ function getSpanEnd({ ranges }: Span): number {
   return Math.max(...ranges.map(({ end }) => end));
 }
 
-export function getFollowingText(span: Span): string {
-  return span.sentence.slice(getSpanEnd(span));
+/** Returns the text on both sides of `span`, as a LookupRequest carries it. */
+export function getSurroundingText(span: Span): { precedingText: string; followingText: string } {
+  const start = Math.min(...span.ranges.map((range) => range.start));
+  const precedingText = span.sentence.slice(0, start).slice(-MAX_PRECEDING_TEXT_LENGTH);
+  return {
+    // Half a surrogate pair would have no URL encoding.
+    precedingText: precedingText.replace(LEADING_LOW_SURROGATE, ''),
+    followingText: span.sentence.slice(getSpanEnd(span)),
+  };
 }
 
 /** Returns `span` extended by the parts of its following text that `phrase` covers. */

@@ -17,6 +17,7 @@ export interface DictionaryLookup {
   status: 'loading' | 'found' | 'noEntry' | 'notInstalled' | 'offline' | 'failed';
   /** Best first. Empty unless `status` is `found`. */
   entries: DictionaryEntry[];
+  partEntry: DictionaryEntry | undefined;
   phrase: DictionaryPhrase | null;
   error: Error | null;
   retryLookup: () => void;
@@ -62,6 +63,7 @@ export function useDictionaryLookup(request: LookupRequest): DictionaryLookup {
   return {
     status: getStatus(),
     entries,
+    partEntry: result?.partEntry,
     phrase: result?.phrase ?? null,
     error,
     retryLookup: () => void serverQuery.refetch(),
