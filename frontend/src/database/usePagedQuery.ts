@@ -26,12 +26,13 @@ export function usePagedQuery<Row>(
   });
 
   // A list reports its end only once, and a write can cancel the read of the next page.
-  const { data: rows, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const { data: rows, hasNextPage, isFetching, isError, dataUpdatedAt, fetchNextPage } = query;
   const [exhaustedRows, setExhaustedRows] = useState<Row[]>();
   const needsNextPage = exhaustedRows === rows && hasNextPage && !isFetching && !isError;
+  // A refetch can start and end between two renders, and then only `dataUpdatedAt` changes.
   useEffect(() => {
     if (needsNextPage) void fetchNextPage();
-  }, [needsNextPage, fetchNextPage]);
+  }, [needsNextPage, dataUpdatedAt, fetchNextPage]);
 
   return { query, loadNextPage: () => setExhaustedRows(rows) };
 }
