@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { type IncomingMessage, request } from 'node:http';
 import { Readable } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Fetch, FetchResponse } from '@/api/apiClient';
