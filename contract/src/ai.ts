@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { aiStyleSchema } from './account';
 import { errorResponseSchema } from './errors';
-import { languageSchema } from './languages';
+import { languagePairSchema, languageSchema } from './languages';
 import { BYTES_PER_MEGABYTE } from './limits';
 import { remoteKeySchema } from './media';
 
@@ -39,18 +39,6 @@ export const aiStatusSchema = aiUsageSchema.extend({
   isTranscriptionConfigured: z.boolean(),
 });
 export type AiStatus = z.infer<typeof aiStatusSchema>;
-
-const languagePairSchema = z.object({ baseLang: languageSchema, targetLang: languageSchema });
-
-const surfaceSchema = z.string().trim().min(1).max(MAX_AI_SURFACE_LENGTH);
-const sentenceSchema = z.string().max(MAX_AI_SENTENCE_LENGTH);
-
-const aiItemSchema = z.object({
-  surface: surfaceSchema,
-  sentence: sentenceSchema,
-  meaning: z.string().max(MAX_AI_MEANING_LENGTH).optional(),
-});
-export type AiItem = z.infer<typeof aiItemSchema>;
 
 const aiMessageSchema = z.object({
   role: z.enum(['user', 'assistant']),

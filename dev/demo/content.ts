@@ -1,6 +1,7 @@
 // Model-written. `[surface|meaning]` marks a saved item, and " = " starts a line's translation.
+import type { LanguagePair } from '@phrasefinch/contract/languages';
+
 import type { MaterialType } from '@/database/schema/materials';
-import type { LanguagePair } from '@/features/directions/directionRepository';
 
 export interface DemoMaterial {
   type: MaterialType;

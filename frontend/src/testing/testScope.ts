@@ -1,9 +1,8 @@
+import type { LanguagePair } from '@phrasefinch/contract/languages';
+
 import { prepareAccountDatabase } from '@/database/accountDatabase';
 import type { AccountScope, DirectionScope } from '@/database/scope';
-import {
-  createDirectionRepository,
-  type LanguagePair,
-} from '@/features/directions/directionRepository';
+import { createDirectionRepository } from '@/features/directions/directionRepository';
 
 import { openSqlJsConnection } from './sqlJsConnection';
 

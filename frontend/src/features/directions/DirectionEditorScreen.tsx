@@ -1,4 +1,4 @@
-import type { Language } from '@phrasefinch/contract/languages';
+import type { Language, LanguagePair } from '@phrasefinch/contract/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { getAppLanguage } from '@/i18n/i18n';
 import { type ScreenProps, useAppNavigation } from '@/navigation/routes';
 
-import { type DirectionSummary, isDirectionEmpty, type LanguagePair } from './directionRepository';
+import { type DirectionSummary, isDirectionEmpty } from './directionRepository';
 import { LanguageGrid } from './LanguageGrid';
 import { useDirectionMutation, useDirections } from './useDirections';
 

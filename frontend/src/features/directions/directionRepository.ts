@@ -1,3 +1,4 @@
+import type { LanguagePair } from '@phrasefinch/contract/languages';
 import { eq } from 'drizzle-orm';
 
 import type { Queryable } from '@/database/accountDatabase';
@@ -6,8 +7,6 @@ import { countDueItems, countItems } from '@/database/itemCounts';
 import { type Direction, directions } from '@/database/schema/directions';
 import { materials } from '@/database/schema/materials';
 import type { AccountScope } from '@/database/scope';
-
-export type LanguagePair = Pick<Direction, 'baseLang' | 'targetLang'>;
 
 export interface DirectionSummary extends Direction {
   materialCount: number;

@@ -1,6 +1,6 @@
-import { LANGUAGE_LABELS } from '@/i18n/languageLabels';
+import type { LanguagePair } from '@phrasefinch/contract/languages';
 
-import type { LanguagePair } from './directionRepository';
+import { LANGUAGE_LABELS } from '@/i18n/languageLabels';
 
 export function formatDirection(
   { baseLang, targetLang }: LanguagePair,
