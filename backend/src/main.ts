@@ -3,6 +3,7 @@ import closeWithGrace from 'close-with-grace';
 import { createApp, registerApi } from './app';
 import { parseConfig } from './config';
 import { migrateDatabase } from './database/migrate';
+import { LISTEN_BACKLOG } from './http/server';
 
 /** Below the 30 seconds after which most process managers send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -29,7 +30,7 @@ closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err,
 
 try {
   await migrateDatabase(config.DATABASE_URL);
-  await server.listen({ host: config.HOST, port: config.PORT });
+  await server.listen({ host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG });
 } catch (error) {
   server.log.fatal({ err: error }, 'Starting the server failed');
   process.exit(1);

@@ -9,6 +9,9 @@ import { z } from 'zod';
 import { HttpError, sendError } from './errors';
 import { LOG_SERIALIZERS } from './logSerializers';
 
+/** Beyond Node's default of 511 waiting connections, the rest of a burst retries a second later. */
+export const LISTEN_BACKLOG = 4_096;
+
 /** Long enough to receive the largest upload on a slow connection. Fastify's default is no limit. */
 const REQUEST_TIMEOUT_MS = 6 * 60 * 60_000;
 
