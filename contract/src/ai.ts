@@ -40,6 +40,16 @@ export const aiStatusSchema = aiUsageSchema.extend({
 });
 export type AiStatus = z.infer<typeof aiStatusSchema>;
 
+const surfaceSchema = z.string().trim().min(1).max(MAX_AI_SURFACE_LENGTH);
+const sentenceSchema = z.string().max(MAX_AI_SENTENCE_LENGTH);
+
+const aiItemSchema = z.object({
+  surface: surfaceSchema,
+  sentence: sentenceSchema,
+  meaning: z.string().max(MAX_AI_MEANING_LENGTH).optional(),
+});
+export type AiItem = z.infer<typeof aiItemSchema>;
+
 const aiMessageSchema = z.object({
   role: z.enum(['user', 'assistant']),
   text: z.string().max(MAX_AI_MESSAGE_LENGTH),

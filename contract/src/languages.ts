@@ -9,16 +9,7 @@ export const languagePairSchema = z.object({
   baseLang: languageSchema,
   targetLang: languageSchema,
 });
-
-const surfaceSchema = z.string().trim().min(1).max(MAX_AI_SURFACE_LENGTH);
-const sentenceSchema = z.string().max(MAX_AI_SENTENCE_LENGTH);
-
-const aiItemSchema = z.object({
-  surface: surfaceSchema,
-  sentence: sentenceSchema,
-  meaning: z.string().max(MAX_AI_MEANING_LENGTH).optional(),
-});
-export type AiItem = z.infer<typeof aiItemSchema>;
+export type LanguagePair = z.infer<typeof languagePairSchema>;
 
 /** Returns false for Chinese and Japanese, which are written without spaces between words. */
 export function isSpacedLanguage(language: Language): boolean {
