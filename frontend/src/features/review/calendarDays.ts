@@ -1,1 +1,0 @@
-export { DAY_MS, getDayStart } from '@/i18n/calendarDays';
