@@ -174,6 +174,21 @@ test.describe('in a direction', () => {
       ).toEqual([[0]]);
     });
 
+    test('says that a transcription found no speech', async ({ page }) => {
+      await setDevState(page, { aiOutcome: 'noText' });
+      await page.getByRole('button', { name: /^Transcribe/ }).tap();
+      await expect(page.getByText('No speech was found in this recording.')).toBeVisible();
+    });
+
+    test('is transcribed at the second attempt after a failure', async ({ page }) => {
+      await setDevState(page, { aiOutcome: 'midStreamError' });
+      await page.getByRole('button', { name: /^Transcribe/ }).tap();
+      await page.getByText('The AI couldn’t finish its answer.').waitFor();
+      await setDevState(page, { aiOutcome: 'normal' });
+      await page.getByRole('button', { name: /^Transcribe/ }).tap();
+      await expect(page.getByRole('button', { name: /These peaches are ripe/ })).toBeVisible();
+    });
+
     test('opens the paywall for a transcription over the daily limit', async ({ page }) => {
       await setDevState(page, { aiOutcome: 'dailyLimit' });
       await page.getByRole('button', { name: /^Transcribe/ }).tap();

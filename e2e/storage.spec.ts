@@ -9,6 +9,7 @@ import {
   tapControl,
   test,
 } from './support';
+import { insertPracticeItems, openAiTab, waitForCompleteReplies } from './support/ai';
 import {
   addAudioMaterial,
   addVideoMaterial,
@@ -127,4 +128,21 @@ test('Storage Cleanup retries a server deletion that failed', async ({ page }) =
   await setBackendReachable(page, true);
   await tapControl(page, 'Retry');
   await expect(page.getByText('Waiting to be deleted')).toBeHidden();
+});
+
+test('clearing AI threads deletes their messages and keeps the items', async ({ page }) => {
+  await insertPracticeItems(page);
+  await openAiTab(page);
+  await tapControl(page, 'Start talking');
+  await waitForCompleteReplies(page, 1);
+  await openStorageCleanup(page);
+  await tapControl(page, 'Clear AI threads');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Clear/ })
+    .tap();
+  await page.getByText('None stored').waitFor();
+  expect(
+    await executeSql(page, 'SELECT (SELECT count(*) FROM ai_messages), count(*) FROM items'),
+  ).toEqual([[0, 6]]);
 });

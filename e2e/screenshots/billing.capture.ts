@@ -1,6 +1,8 @@
-import { setDevState, test } from '../support';
+import { makeAccountPaid, setDevState, signInWithDirection, test } from '../support';
 import { captureScreen } from './captureScreen';
+import { openAiPractice, sendMessage } from '../support/ai';
 import { openDirectionPaywall } from '../support/billing';
+import { openSetting } from '../support/settings';
 
 test('paywall purchase', async ({ page }) => {
   await openDirectionPaywall(page);
@@ -25,4 +27,20 @@ test('paywall without offers', async ({ page }) => {
   await page.context().setOffline(true);
   await page.getByText('Needs connection').waitFor();
   await captureScreen(page, 'paywall-offline');
+});
+
+test('paywall at the AI limit', async ({ page }) => {
+  await openAiPractice(page);
+  await setDevState(page, { aiOutcome: 'dailyLimit' });
+  await sendMessage(page, 'My flight was called off.');
+  await page.getByRole('button', { name: 'Subscribe' }).waitFor();
+  await captureScreen(page, 'paywall-ai-limit');
+});
+
+test('paywall of a subscriber', async ({ page }) => {
+  await makeAccountPaid(page);
+  await signInWithDirection(page);
+  await openSetting(page, 'Subscription');
+  await page.getByText('You have Plus').waitFor();
+  await captureScreen(page, 'paywall-subscribed');
 });

@@ -1,5 +1,6 @@
 import { captureScreen } from './captureScreen';
 import { closeSheet, setBackendReachable, signIn, tapControl, test } from '../support';
+import { getDevServers } from '../support/devContext';
 import {
   openDictionaryCard,
   openSentenceDetail,
@@ -43,6 +44,36 @@ test('long entry', async ({ page }) => {
   await tapControl(page, 'Open');
   await page.getByRole('tab', { name: 'Entry' }).tap();
   await captureScreen(page, 'word-entry', { isMain: true });
+});
+
+test('card without an entry', async ({ page }) => {
+  const sentence = 'A micro-bakery opened today.';
+  await startWithText(page, sentence);
+  await openSentenceDetail(page, sentence);
+  await openDictionaryCard(page, 'micro-bakery');
+  await page.getByText('One part of it').waitFor();
+  await captureScreen(page, 'dictionary-partial-match');
+  await closeSheet(page);
+
+  const urlPattern = `${getDevServers(page).apiUrl}/dict?*`;
+  await page.route(urlPattern, () => undefined);
+  await openDictionaryCard(page, 'opened');
+  await captureScreen(page, 'dictionary-loading');
+  await closeSheet(page);
+
+  await page.route(urlPattern, (route) => route.fulfill({ status: 500 }));
+  await openDictionaryCard(page, 'today');
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'dictionary-failed');
+});
+
+test('card without a dictionary', async ({ page }) => {
+  const sentence = 'Die Fähre fährt heute nicht.';
+  await startWithText(page, sentence, ['English', 'Deutsch']);
+  await openSentenceDetail(page, sentence);
+  await openDictionaryCard(page, 'Fähre');
+  await page.getByText('No German dictionary yet').waitFor();
+  await captureScreen(page, 'dictionary-not-installed');
 });
 
 test('licences', async ({ page }) => {

@@ -17,3 +17,15 @@ for (const { name, targetName, tabName, soundName } of MAPS) {
     await captureScreen(page, `pronunciation-${name}`, { isMain: true });
   });
 }
+
+for (const [name, targetName] of Object.entries({
+  spanish: 'Español',
+  french: 'Français',
+  german: 'Deutsch',
+})) {
+  test(`pronunciation map: ${name}`, async ({ page }) => {
+    await openPronunciationMap(page, targetName);
+    await page.getByRole('radio').nth(1).tap();
+    await captureScreen(page, `pronunciation-${name}`, { isMain: true });
+  });
+}
