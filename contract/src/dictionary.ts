@@ -6,7 +6,7 @@ export const MAX_HEADWORD_LENGTH = 200;
 export const MAX_PRECEDING_TEXT_LENGTH = 12;
 export const MAX_FOLLOWING_TEXT_LENGTH = 200;
 
-export const PARTS_OF_SPEECH = [
+const PARTS_OF_SPEECH = [
   'noun',
   'properNoun',
   'verb',
@@ -128,7 +128,6 @@ export const dictionaryQuerySchema = z.object({
 export type DictionaryQuery = z.infer<typeof dictionaryQuerySchema>;
 
 const exampleSchema = z.object({ text: z.string(), translation: z.string().optional() });
-export type DictionaryExample = z.infer<typeof exampleSchema>;
 
 export const senseSchema = z.object({
   gloss: z.string().describe('A short meaning in glossLang.'),

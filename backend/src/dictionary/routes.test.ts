@@ -75,6 +75,16 @@ beforeAll(async () => {
     }),
     createSourceEntry('ja', '人', [], { reading: 'じん', score: 52 }),
     createSourceEntry('ja', '人', [], { reading: 'ひと', score: 50 }),
+    createSourceEntry('ja', '後', [], {
+      reading: 'あと',
+      score: 69,
+      senses: [{ gloss: 'behind', partOfSpeech: 'noun', examples: [] }],
+    }),
+    createSourceEntry('ja', '後', [], {
+      reading: 'ご',
+      score: 54,
+      senses: [{ gloss: 'after', partOfSpeech: 'noun', examples: [] }],
+    }),
     createSourceEntry('en', 'breaded', [], { score: 42 }),
   ]);
   await importEntries(testServer.database, 'ecdict', [
@@ -174,6 +184,13 @@ describe('GET /dict', () => {
     ['ja', '勉強した', false],
   ])('reports isPartialMatch for %s %s as %s', async (lang, headword, isPartialMatch) => {
     expect(await getEntry({ lang, headword })).toMatchObject({ isPartialMatch });
+  });
+
+  it('puts a suffix before a more frequent homograph, which stays on offer', async () => {
+    expect(await getEntry({ lang: 'ja', precedingText: '変更', headword: '後' })).toMatchObject({
+      reading: 'ご',
+      otherEntries: [{ reading: 'あと' }],
+    });
   });
 
   it('prefers a lemma with glosses in the base language to a form with English ones', async () => {

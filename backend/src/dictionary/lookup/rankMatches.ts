@@ -50,8 +50,10 @@ function calculateReadingPenalty(match: Match, candidate?: Candidate): number {
 
 function scoreMatch(match: Match, tappedText: string, candidate?: Candidate): ScoredMatch {
   const partOfSpeech = match.formPartOfSpeech ?? candidate?.partOfSpeech;
+  // JMdict files many suffixes under nouns.
   const hasOtherPartOfSpeech =
     partOfSpeech &&
+    partOfSpeech !== 'affix' &&
     match.senses.every((sense) => sense.partOfSpeech && sense.partOfSpeech !== partOfSpeech);
   const penalty =
     match.formPenalty +

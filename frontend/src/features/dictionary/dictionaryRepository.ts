@@ -63,7 +63,11 @@ export function createDictionaryRepository({ database, direction, getNow }: Dire
 
   async function findLatestSpan(itemId: string): Promise<Span | null> {
     const [row] = await database
-      .select({ sentence: contexts.sentence, ranges: contexts.ranges })
+      .select({
+        segmentId: contexts.segmentId,
+        sentence: contexts.sentence,
+        ranges: contexts.ranges,
+      })
       .from(contexts)
       .innerJoin(items, eq(items.id, contexts.itemId))
       .where(and(isInDirection, eq(items.id, itemId)))

@@ -15,11 +15,8 @@ function removeAsides(text: string): string {
 
 /** Most glosses are cut from their definition, which then replaces them and is not shown twice. */
 export function createSenseText({ gloss, definition }: Sense): SenseText {
-  if (
-    !definition ||
-    definition.length > MAX_HEADING_LENGTH ||
-    !removeAsides(definition).startsWith(gloss)
-  ) {
+  const mainText = removeAsides(definition ?? '');
+  if (!definition || mainText.length > MAX_HEADING_LENGTH || !mainText.startsWith(gloss)) {
     return { parts: [{ text: gloss, isAside: false }], definition };
   }
   const texts = definition.split(ASIDE_PATTERN).filter(Boolean);
