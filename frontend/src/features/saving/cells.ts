@@ -61,7 +61,13 @@ export function getMark(range: TextRange, { savedRanges, selectedRanges }: Marks
 }
 
 /** Cuts a cell where its mark changes, as between a saved word and the comma after it. */
-export function splitCellByMarks(cell: Cell, marks: Marks): CellPart[] {
+export function splitCellByMarks(cell: Cell, lineMarks: Marks): CellPart[] {
+  // This runs for every cell on the screen, so the ranges of the other cells are dropped first.
+  const overlapsCell = ({ start, end }: TextRange) => start < cell.end && cell.start < end;
+  const marks = {
+    savedRanges: lineMarks.savedRanges.filter(overlapsCell),
+    selectedRanges: lineMarks.selectedRanges.filter(overlapsCell),
+  };
   const innerOffsets = [...marks.savedRanges, ...marks.selectedRanges]
     .flatMap(({ start, end }) => [start, end])
     .filter((offset) => cell.start < offset && offset < cell.end)
