@@ -8,6 +8,7 @@ import { OptionTile } from '@/components/OptionTile';
 import { SectionLabel } from '@/components/SectionLabel';
 import { spacing } from '@/theme/metrics';
 
+import { getSymbolStyle } from './getSymbolStyle';
 import type { SoundSection, SoundUnit } from './soundMap';
 
 const MAX_LARGE_SYMBOL_LENGTH = 3;
@@ -75,6 +76,7 @@ const SoundTile = memo(function SoundTile({
             language={language}
             maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
             isCentered
+            style={getSymbolStyle(symbol)}
           >
             {symbol}
           </AppText>

@@ -10,6 +10,7 @@ import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { formatExample, formatHints } from './formatUnit';
+import { getSymbolStyle } from './getSymbolStyle';
 import type { SoundUnit } from './soundMap';
 
 const SYMBOL_TILE_SIZE = 60;
@@ -37,6 +38,7 @@ export function SoundPanel({ unit, language, speakText, stopPlayback }: SoundPan
             color="onPrimarySoft"
             language={language}
             maxFontSizeMultiplier={1}
+            style={getSymbolStyle(symbol)}
           >
             {symbol}
           </AppText>

@@ -54,7 +54,11 @@ export function createHint(key: HintKey, first: string, second?: string): Hint {
 }
 
 /** A row without `spokenText` speaks its example. */
-export function createSection(id: SoundSection['id'], rows: UnitRow[]): SoundSection {
+export function createSection(
+  id: SoundSection['id'],
+  rows: UnitRow[],
+  columnCount = DEFAULT_COLUMN_COUNT,
+): SoundSection {
   const cells = rows.map(([symbol, caption, hints, text, gloss, spokenText = text]) => ({
     symbol,
     caption,
@@ -62,7 +66,7 @@ export function createSection(id: SoundSection['id'], rows: UnitRow[]): SoundSec
     example: { text, gloss },
     spokenText,
   }));
-  return { id, columnCount: DEFAULT_COLUMN_COUNT, cells };
+  return { id, columnCount, cells };
 }
 
 export function listUnits(tab: SoundTab): SoundUnit[] {

@@ -1,18 +1,24 @@
 import { createHint, createSection, type SoundTab } from '../soundMap';
 
+const VOWEL_COUNT = 5;
+
 /** Spelling is regular, so the symbol is the spelling and the caption its IPA. */
 export function createSpanishTabs(): SoundTab[] {
   return [
     {
       id: 'vowels',
       sections: [
-        createSection('simpleVowels', [
-          ['a', 'a', ['openCentral'], 'casa', 'house'],
-          ['e', 'e', ['midFront'], 'leche', 'milk'],
-          ['i', 'i', ['closeFront'], 'libro', 'book'],
-          ['o', 'o', ['midBackRounded'], 'ojo', 'eye'],
-          ['u', 'u', ['closeBackRounded'], 'luna', 'moon'],
-        ]),
+        createSection(
+          'simpleVowels',
+          [
+            ['a', 'a', ['openCentral'], 'casa', 'house'],
+            ['e', 'e', ['midFront'], 'leche', 'milk'],
+            ['i', 'i', ['closeFront'], 'libro', 'book'],
+            ['o', 'o', ['midBackRounded'], 'ojo', 'eye'],
+            ['u', 'u', ['closeBackRounded'], 'luna', 'moon'],
+          ],
+          VOWEL_COUNT,
+        ),
         createSection('diphthongs', [
           ['ai, ay', 'ai', [createHint('glide', 'a', 'i')], 'aire', 'air'],
           ['ei, ey', 'ei', [createHint('glide', 'e', 'i')], 'seis', 6],
