@@ -1,5 +1,4 @@
 import { isSpacedLanguage, type Language } from '@phrasefinch/contract/languages';
-import stopWordLists from 'stopwords-iso';
 
 import { createSurface, GAP_SEPARATOR, type TextRange } from '@/text/ranges';
 import { type Token, tokenizeSentence } from '@/text/tokens';
@@ -35,9 +34,14 @@ const PUNCTUATION = /[^\p{L}\p{M}\s'’-]/u;
 
 const stopWordSets = new Map<Language, Set<string>>();
 
+/** The lists of 58 languages are evaluated when the first exam is built, not at start. */
+function loadStopWords(language: Language): Set<string> {
+  const lists: typeof import('stopwords-iso') = require('stopwords-iso/stopwords-iso.json');
+  return new Set(lists[STOP_WORD_LIST_NAMES[language]]);
+}
+
 function isContentWord({ text }: Token, language: Language): boolean {
-  const stopWords =
-    stopWordSets.get(language) ?? new Set(stopWordLists[STOP_WORD_LIST_NAMES[language]]);
+  const stopWords = stopWordSets.get(language) ?? loadStopWords(language);
   stopWordSets.set(language, stopWords);
   return CONTENT_WORD_PATTERNS[language].test(text) && !stopWords.has(text.toLowerCase());
 }
