@@ -64,7 +64,8 @@ describe('Word Detail', () => {
     const sourceLink = await screen.findByRole('link', { name: /Island/ });
     fireEvent.press(sourceLink);
     fireEvent.press(sourceLink);
-    const query = { name: 'Island', includeHiddenElements: true };
-    expect(await screen.findAllByRole('heading', query)).toHaveLength(1);
+    await screen.findByRole('heading', { name: 'Island' });
+    await pressControl('Back');
+    expect(await screen.findByRole('heading', { name: 'called off' })).toBeOnTheScreen();
   });
 });
