@@ -10,7 +10,7 @@ import {
   setBackendReachable,
   setDevState,
   signInWithDirection,
-  swipe,
+  performSwipe,
   test,
 } from './support';
 import {
@@ -171,6 +171,6 @@ test('a swipe turns the wheel', async ({ page }) => {
     .getByRole('radio', { checked: true });
   await checkedYear.tap();
   const initialYear = await checkedYear.innerText();
-  await swipe(page, checkedYear, page.getByRole('dialog').getByRole('heading'));
+  await performSwipe(page, checkedYear, page.getByRole('dialog').getByRole('heading'));
   await expect(checkedYear).not.toHaveText(initialYear);
 });

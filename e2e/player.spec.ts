@@ -6,7 +6,7 @@ import {
   getButton,
   getSpokenUtterances,
   signInWithDirection,
-  swipe,
+  performSwipe,
   tapControl,
   test,
 } from './support';
@@ -182,7 +182,7 @@ test.describe('speech', () => {
   test('silent reading resumes where the learner has scrolled to', async ({ page }) => {
     await addTextMaterial(page, TITLE, LONG_TEXT);
     await expect(getCurrentLine(page)).toBeInViewport();
-    await swipe(page, { x: 200, y: 600 }, { x: 200, y: 100 });
+    await performSwipe(page, { x: 200, y: 600 }, { x: 200, y: 100 });
     await expect(getCurrentLine(page)).not.toBeInViewport();
     await reopenMaterial(page);
     await expect(getCurrentLine(page)).toHaveText(/^([4-9]|\d\d)$/);
@@ -211,8 +211,8 @@ test.describe('speech', () => {
     await addTextMaterial(page, TITLE, LONG_TEXT);
     await tapControl(page, 'Loop this line');
     await tapControl(page, 'Play');
-    await swipe(page, { x: 200, y: 600 }, { x: 200, y: 100 });
-    await swipe(page, { x: 200, y: 600 }, { x: 200, y: 100 });
+    await performSwipe(page, { x: 200, y: 600 }, { x: 200, y: 100 });
+    await performSwipe(page, { x: 200, y: 600 }, { x: 200, y: 100 });
     // Chromium spends a tap on stopping the momentum of a scroll, but not a click.
     await page.getByRole('switch', { name: 'Loop this line' }).click();
     await expect(getSlider(page)).toHaveAttribute('aria-valuetext', 'Line 5 of 2,000');

@@ -7,7 +7,7 @@ import {
   longPress,
   scrollUntilVisible,
   signInWithDirection,
-  swipe,
+  performSwipe,
   test,
 } from './support';
 import { addTextMaterial, getMaterialCard } from './support/materials';
@@ -102,7 +102,7 @@ test('a mouse drag saves a span and does not open the sentence', async ({ page }
 test('a swipe over the text scrolls and saves nothing', async ({ page }) => {
   await openText(page, `${FERRY} ${createLongText()}`);
   await expect(getSentence(page, FERRY)).toBeInViewport();
-  await swipe(page, { x: 150, y: 520 }, { x: 150, y: 120 });
+  await performSwipe(page, { x: 150, y: 520 }, { x: 150, y: 120 });
   await expect(getSentence(page, FERRY)).not.toBeInViewport();
   expect(await listItems(page)).toEqual([]);
 });

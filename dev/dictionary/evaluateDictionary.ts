@@ -31,7 +31,7 @@ function listGoldKeys({ lemma }: TreebankToken, language: Language): string[] {
 async function evaluateLanguage(database: PooledDatabase, directory: string, lang: Language) {
   const baseLang = lang === 'en' ? 'zh-Hant' : 'en';
   const durationsMs: number[] = [];
-  let foundCount = 0;
+  let hitCount = 0;
   let firstLemmaCount = 0;
   let topLemmaCount = 0;
   for (const { text, tokens } of await readTreebank(directory, lang)) {
@@ -53,7 +53,7 @@ async function evaluateLanguage(database: PooledDatabase, directory: string, lan
       const lemmaIndex = listHeadwords(response).findIndex((headword) =>
         goldKeys.includes(createLookupKey(headword)),
       );
-      if (response) foundCount++;
+      if (response) hitCount++;
       if (lemmaIndex === 0) firstLemmaCount++;
       if (lemmaIndex >= 0 && lemmaIndex < TOP_HEADWORD_COUNT) topLemmaCount++;
     }
@@ -63,7 +63,7 @@ async function evaluateLanguage(database: PooledDatabase, directory: string, lan
   const p95Ms = durationsMs.sort((first, second) => first - second)[Math.floor(tokenCount * 0.95)];
   return {
     tokens: tokenCount,
-    'found %': calculatePercentage(foundCount),
+    'found %': calculatePercentage(hitCount),
     'lemma first %': calculatePercentage(firstLemmaCount),
     'lemma in first three %': calculatePercentage(topLemmaCount),
     'lookup p95 ms': Number(p95Ms?.toFixed(2)),

@@ -47,6 +47,6 @@ export function longPressAndDrag(page: Page, from: TouchTarget, to: TouchTarget)
   return touchAndMove(page, from, to, LONG_PRESS_MS);
 }
 
-export function swipe(page: Page, from: TouchTarget, to: TouchTarget): Promise<void> {
+export function performSwipe(page: Page, from: TouchTarget, to: TouchTarget): Promise<void> {
   return touchAndMove(page, from, to, 0);
 }

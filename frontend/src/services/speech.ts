@@ -3,8 +3,8 @@ import * as ExpoSpeech from 'expo-speech';
 import { Platform } from 'react-native';
 
 import { configureAudioSession } from './media/audioSession';
-import { delay } from './media/delay';
 import { findVoice } from './media/voices';
+import { waitForDelay } from './media/waitForDelay';
 
 /** The voice list waits for the speech engine to start, and has no timeout of its own. */
 const VOICE_LIST_TIMEOUT_MS = 5_000;
@@ -49,7 +49,7 @@ export function createDeviceSpeech(): Speech {
   /** Lists the voices again after a miss, since the learner may have installed one. */
   async function loadVoice(language: Language, signal: AbortSignal) {
     if (!findVoice(voices, language)) {
-      const timeout = delay(VOICE_LIST_TIMEOUT_MS, signal);
+      const timeout = waitForDelay(VOICE_LIST_TIMEOUT_MS, signal);
       voices = (await Promise.race([ExpoSpeech.getAvailableVoicesAsync(), timeout])) ?? voices;
     }
     return findVoice(voices, language);

@@ -88,14 +88,14 @@ export function appendRows(
     }
   }
 
-  const seenForms = new Set<string>();
+  const uniqueForms = new Set<string>();
   for (const form of entry.forms) {
     const formKey = createLookupKey(form.form);
     const entryKey = form.headword === undefined ? key : createLookupKey(form.headword);
     const formId = `${formKey}\t${entryKey}\t${form.partOfSpeech}`;
-    if (formKey === entryKey || seenForms.has(formId)) continue;
+    if (formKey === entryKey || uniqueForms.has(formId)) continue;
     if (!isValidKey(formKey) || !isValidKey(entryKey)) continue;
-    seenForms.add(formId);
+    uniqueForms.add(formId);
     batch.forms.push({
       dictionary_id: dictionary.id,
       lang,

@@ -108,12 +108,12 @@ function orderSenses({ match, partOfSpeech }: ScoredMatch): Sense[] {
 /** Joins the parts of speech of one headword. Homographs of one part of speech stay apart. */
 function mergeHomographs(group: ScoredMatch[]): ScoredMatch[] {
   const merged: ScoredMatch[] = [];
-  const seenGlosses = new Set<string | undefined>();
+  const uniqueGlosses = new Set<string | undefined>();
   for (const scored of group) {
     // The same entry can be reached both directly and through a form.
     const firstGloss = scored.match.senses[0]?.gloss;
-    if (seenGlosses.has(firstGloss)) continue;
-    seenGlosses.add(firstGloss);
+    if (uniqueGlosses.has(firstGloss)) continue;
+    uniqueGlosses.add(firstGloss);
     const senses = orderSenses(scored);
     const target = merged.find(
       ({ match }) =>

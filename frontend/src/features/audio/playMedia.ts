@@ -1,6 +1,6 @@
 import type { Audio } from '@/services/audio';
-import { delay } from '@/services/media/delay';
 import type { MediaPlayer } from '@/services/media/mediaPlayer';
+import { waitForDelay } from '@/services/media/waitForDelay';
 
 import type { TimeRange } from './clips';
 
@@ -25,7 +25,7 @@ function waitUntilAborted(signal: AbortSignal): Promise<unknown> {
 async function pollUntilEnd(player: MediaPlayer, request: MediaRequest): Promise<PlaybackResult> {
   let pausedPollCount = 0;
   while (pausedPollCount < INTERRUPTION_POLL_COUNT) {
-    await delay(POLL_INTERVAL_MS, request.signal);
+    await waitForDelay(POLL_INTERVAL_MS, request.signal);
     if (request.signal.aborted) break;
     const { positionMs, isPaused, hasEnded } = player.getStatus();
     request.onProgress?.(positionMs);

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { Touchable } from '@/components/Touchable';
 import { useColors } from '@/theme/useTheme';
 
-import { clamp } from './playbackRules';
+import { clampNumber } from './playbackRules';
 import type { PlayerController } from './playerController';
 
 const ASPECT_RATIO = 16 / 9;
@@ -23,7 +23,7 @@ function usePaneStyle(size: 'normal' | 'shadowing' | 'enlarged') {
   const normalHeight = Math.min(width / ASPECT_RATIO, height * MAX_HEIGHT_FRACTION);
   const heights = {
     normal: normalHeight,
-    shadowing: clamp(height - SHADOWING_RESERVED_HEIGHT, 0, normalHeight),
+    shadowing: clampNumber(height - SHADOWING_RESERVED_HEIGHT, 0, normalHeight),
     enlarged: height * ENLARGED_HEIGHT_FRACTION,
   };
   return { height: heights[size], backgroundColor: colors.mediaBackdrop };

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-import { clamp } from './playbackRules';
+import { clampNumber } from './playbackRules';
 
 const THUMB_SIZE = 14;
 const TRACK_HEIGHT = 6;
@@ -39,10 +39,10 @@ export function Slider({
   const styles = useStyles();
   const [width, setWidth] = useState(1);
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
-  const shownValue = clamp(draggedValue ?? value, 0, maximum);
+  const shownValue = clampNumber(draggedValue ?? value, 0, maximum);
 
   function getValueAt(x: number): number {
-    return Math.round(clamp(x / width, 0, 1) * maximum);
+    return Math.round(clampNumber(x / width, 0, 1) * maximum);
   }
 
   function getOffset(trackValue: number) {
@@ -50,7 +50,9 @@ export function Slider({
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
-    onChange(clamp(value + (nativeEvent.actionName === 'increment' ? step : -step), 0, maximum));
+    onChange(
+      clampNumber(value + (nativeEvent.actionName === 'increment' ? step : -step), 0, maximum),
+    );
   }
 
   const pan = Gesture.Pan()

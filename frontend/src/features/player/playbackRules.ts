@@ -8,7 +8,7 @@ const MIN_LOOP_MS = 500;
 
 export type PlaybackPosition = Pick<PlayerState, 'segmentIndex' | 'positionMs'>;
 
-export function clamp(value: number, minimum: number, maximum: number): number {
+export function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.max(minimum, Math.min(value, maximum));
 }
 
@@ -25,14 +25,14 @@ function findSegmentIndex({ cues, subtitleOffsetMs }: PlayerState, positionMs: n
 }
 
 export function locateLine(state: PlayerState, requestedIndex: number): PlaybackPosition {
-  const segmentIndex = clamp(requestedIndex, 0, state.segmentCount - 1);
+  const segmentIndex = clampNumber(requestedIndex, 0, state.segmentCount - 1);
   if (state.mode === 'untimed') return { segmentIndex, positionMs: state.positionMs };
   const cue = state.cues[segmentIndex];
   return { segmentIndex, positionMs: cue ? Math.max(0, cue.startMs + state.subtitleOffsetMs) : 0 };
 }
 
 export function locateTime(state: PlayerState, requestedMs: number): PlaybackPosition {
-  const positionMs = clamp(requestedMs, 0, state.durationMs);
+  const positionMs = clampNumber(requestedMs, 0, state.durationMs);
   const segmentIndex =
     state.mode === 'timed' ? findSegmentIndex(state, positionMs) : state.segmentIndex;
   return { segmentIndex, positionMs };

@@ -1,5 +1,5 @@
 import { type PlaybackResult, playMedia } from '@/features/audio/playMedia';
-import { delay } from '@/services/media/delay';
+import { waitForDelay } from '@/services/media/waitForDelay';
 
 import {
   findLoopRange,
@@ -46,7 +46,7 @@ export const speakContinuously: PlaybackTask = async (context, signal) => {
     store.setState({ isLineSpoken: true });
     const { segmentIndex, segmentCount, isLooping, pausesAfterLine } = store.getState();
     if (pausesAfterLine || (!isLooping && segmentIndex === segmentCount - 1)) return 'finished';
-    await delay(SPOKEN_LINE_GAP_MS, signal);
+    await waitForDelay(SPOKEN_LINE_GAP_MS, signal);
   }
   return 'stopped';
 };

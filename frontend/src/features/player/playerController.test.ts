@@ -1,5 +1,5 @@
 import { createExclusiveAudio } from '@/features/audio/exclusiveAudio';
-import { delay } from '@/services/media/delay';
+import { waitForDelay } from '@/services/media/waitForDelay';
 import { createFakeMediaPlayer } from '@/testing/fakeAudio';
 
 import { createPlayerController } from './playerController';
@@ -24,7 +24,7 @@ async function createPlayer(initialState: Pick<PlayerState, 'mode'> & Partial<Pl
     },
     async speakLine(segmentIndex, _rate, signal) {
       spokenIndexes.push(segmentIndex);
-      await delay(UTTERANCE_MS, signal);
+      await waitForDelay(UTTERANCE_MS, signal);
       return signal.aborted ? 'stopped' : 'finished';
     },
   });

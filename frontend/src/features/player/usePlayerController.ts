@@ -8,7 +8,7 @@ import { describeError } from '@/i18n/describeError';
 import { reportError } from '@/services/crashReporting';
 import { useServices } from '@/services/services';
 
-import { clamp } from './playbackRules';
+import { clampNumber } from './playbackRules';
 import { createPlayerController, type PlayerController } from './playerController';
 import { createPlayerStore, type PlayerStore } from './playerState';
 import type { PlayerContent } from './usePlayerContent';
@@ -24,7 +24,11 @@ function createInitialStore(
   return createPlayerStore({
     mode: mediaUri ? mediaMode : 'speech',
     segmentCount: material.segmentCount,
-    segmentIndex: clamp(requestedIndex ?? material.lastSegmentIndex, 0, material.segmentCount - 1),
+    segmentIndex: clampNumber(
+      requestedIndex ?? material.lastSegmentIndex,
+      0,
+      material.segmentCount - 1,
+    ),
     positionMs: isPositionFromLine ? 0 : material.lastPositionMs,
     durationMs: material.durationMs ?? 0,
     subtitleOffsetMs: material.subtitleOffsetMs,

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useRepository } from '@/features/directions/activeDirection';
 
-import { clamp } from './playbackRules';
+import { clampNumber } from './playbackRules';
 import {
   createPlayerRepository,
   type MaterialOverview,
@@ -22,7 +22,9 @@ export function useSegmentPages({ material, firstSegmentId }: MaterialOverview) 
     const queryKey = ['segmentPages', materialId, firstSegmentId, segmentCount];
 
     function getPageQuery(segmentIndex: number) {
-      const pageIndex = Math.floor(clamp(segmentIndex, 0, segmentCount - 1) / SEGMENT_PAGE_SIZE);
+      const pageIndex = Math.floor(
+        clampNumber(segmentIndex, 0, segmentCount - 1) / SEGMENT_PAGE_SIZE,
+      );
       return queryOptions({
         queryKey: [...queryKey, pageIndex],
         queryFn: () => repository.listSegmentPage(materialId, pageIndex),

@@ -35,8 +35,8 @@ export function MediaNotice({ material }: { material: Material }) {
 function StateNotice({ material, state }: { material: Material; state: MediaState }) {
   const { t } = useTranslation();
   const { startUpload, startDownload } = useMediaTransfers();
-  const upload = () => startUpload(material.id);
-  const download = () => startDownload(material.id);
+  const uploadFile = () => startUpload(material.id);
+  const downloadFile = () => startDownload(material.id);
 
   switch (state.status) {
     case 'running':
@@ -55,7 +55,7 @@ function StateNotice({ material, state }: { material: Material; state: MediaStat
           message={describeFailure(state)}
           action={{
             label: t('common.retry'),
-            onPress: state.kind === 'upload' ? upload : download,
+            onPress: state.kind === 'upload' ? uploadFile : downloadFile,
           }}
         />
       );
@@ -65,7 +65,7 @@ function StateNotice({ material, state }: { material: Material; state: MediaStat
           tone="primary"
           icon="phone-portrait"
           message={t('storage.notice.localOnly')}
-          action={{ label: t('storage.notice.upload'), onPress: upload }}
+          action={{ label: t('storage.notice.upload'), onPress: uploadFile }}
         />
       );
     case 'remoteOnly':
@@ -74,7 +74,7 @@ function StateNotice({ material, state }: { material: Material; state: MediaStat
           tone="primary"
           icon="cloud-download"
           message={t('storage.notice.remoteOnly', { size: formatBytes(material.sizeBytes) })}
-          action={{ label: t('storage.notice.download'), onPress: download }}
+          action={{ label: t('storage.notice.download'), onPress: downloadFile }}
         />
       );
     default:

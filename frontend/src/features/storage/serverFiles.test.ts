@@ -37,8 +37,13 @@ beforeEach(async () => {
   scope = await createTestScope();
   fileStore = createFakeFileStore();
   online = { scope, fileStore, apiClient: createApiClient({ ...backend.services, token }) };
-  const fetch = () => Promise.reject(new TypeError('Network request failed'));
-  offline = { ...online, apiClient: createApiClient({ apiUrl: 'http://backend.invalid', fetch }) };
+  offline = {
+    ...online,
+    apiClient: createApiClient({
+      apiUrl: 'http://backend.invalid',
+      fetch: () => Promise.reject(new TypeError('Network request failed')),
+    }),
+  };
   materialId = await importTestVideo(scope, fileStore, { content: 'video content' });
 });
 

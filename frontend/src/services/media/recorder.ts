@@ -7,7 +7,7 @@ import {
 import { File } from 'expo-file-system';
 
 import { configureAudioSession } from './audioSession';
-import { delay } from './delay';
+import { waitForDelay } from './waitForDelay';
 
 const RECORDING_OPTIONS = {
   ...RecordingPresets.HIGH_QUALITY,
@@ -48,7 +48,7 @@ async function recordToFile(
   recorder: AudioRecorder,
   ...[signal, onProgress]: Parameters<Recorder['record']>
 ): Promise<string | null> {
-  await delay(SESSION_RESET_DELAY_MS, signal);
+  await waitForDelay(SESSION_RESET_DELAY_MS, signal);
   if (signal.aborted) return null;
 
   let uri: string | null = null;
@@ -63,7 +63,7 @@ async function recordToFile(
       const { isRecording, durationMillis, metering } = recorder.getStatus();
       if (!isRecording) break;
       onProgress({ durationMs: durationMillis, levelDb: metering });
-      await delay(METERING_INTERVAL_MS, signal);
+      await waitForDelay(METERING_INTERVAL_MS, signal);
     }
     await recorder.stop();
     return recorder.uri;

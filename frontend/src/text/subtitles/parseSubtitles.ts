@@ -9,12 +9,12 @@ import { collapseRollingCaptions } from './rollingCaptions';
 
 /** `cues` is sorted, so only cues with one start time need comparing. */
 function removeDuplicates(cues: MultilineCue[]): MultilineCue[] {
-  const seenKeys = new Set<string>();
+  const uniqueKeys = new Set<string>();
   return cues.filter(({ startMs, endMs, lines }, index) => {
     if (cues[index - 1]?.startMs !== startMs && cues[index + 1]?.startMs !== startMs) return true;
     const key = `${startMs} ${endMs} ${joinLines(lines)}`;
-    if (seenKeys.has(key)) return false;
-    seenKeys.add(key);
+    if (uniqueKeys.has(key)) return false;
+    uniqueKeys.add(key);
     return true;
   });
 }

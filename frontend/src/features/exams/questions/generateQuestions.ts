@@ -27,16 +27,16 @@ export async function generateQuestions(
   fetchUsageQuestions: FetchUsageQuestions,
   random: Random,
 ): Promise<GeneratedQuestion[]> {
-  const askedItems = drawByPriority(items, random)
+  const selectedItems = drawByPriority(items, random)
     .filter(({ surface }) => surface.length <= MAX_AI_SURFACE_LENGTH)
     .slice(0, countUsageQuestions(questionCount));
-  if (askedItems.length === 0) return [];
+  if (selectedItems.length === 0) return [];
   const usageQuestions = await fetchUsageQuestions(
-    askedItems.map(({ surface, sentence, meaning }) =>
+    selectedItems.map(({ surface, sentence, meaning }) =>
       trimAiItem({ surface, sentence, meaning: meaning || undefined }),
     ),
   );
-  return askedItems.flatMap(({ itemId }, index) => {
+  return selectedItems.flatMap(({ itemId }, index) => {
     const question = usageQuestions.find(({ itemIndex }) => itemIndex === index);
     if (!question || !isFairQuestion(question)) return [];
     const { options, answerIndex, explanation } = question;

@@ -1,5 +1,5 @@
 /** Resolves after `durationMs`, or as soon as `signal` is aborted. */
-export function delay(durationMs: number, signal: AbortSignal): Promise<void> {
+export function waitForDelay(durationMs: number, signal: AbortSignal): Promise<void> {
   if (signal.aborted) return Promise.resolve();
   return new Promise((resolve) => {
     const timer = setTimeout(finishDelay, durationMs);
