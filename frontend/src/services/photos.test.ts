@@ -14,12 +14,10 @@ jest.mock('expo-image-manipulator', () => ({
 beforeEach(() => jest.resetAllMocks());
 
 function pickLibraryPhoto(width: number, height: number) {
-  jest
-    .mocked(ImagePicker.launchImageLibraryAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///original.heic', width, height }],
-    });
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///original.heic', width, height }],
+  });
   mockRender.mockResolvedValue({
     width,
     height,
@@ -46,13 +44,11 @@ it('does not enlarge a small photo', async () => {
 });
 
 it('reports a denied camera', async () => {
-  jest
-    .mocked(ImagePicker.requestCameraPermissionsAsync)
-    .mockResolvedValue({
-      granted: false,
-      canAskAgain: false,
-      expires: 'never',
-      status: ImagePicker.PermissionStatus.DENIED,
-    });
+  jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({
+    granted: false,
+    canAskAgain: false,
+    expires: 'never',
+    status: ImagePicker.PermissionStatus.DENIED,
+  });
   expect(await createDevicePhotos().pickPhoto('camera')).toEqual({ status: 'cameraDenied' });
 });
