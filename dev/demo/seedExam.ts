@@ -4,21 +4,10 @@ import { createExam } from '@/features/exams/createExam';
 import { createExamRepository } from '@/features/exams/examRepository';
 
 const QUESTION_COUNT = 10;
-const GOLDEN_RATIO = 1.618033988749895;
-
-/** Returns evenly spread numbers that are the same on every phone. */
-function createRepeatableRandom(): () => number {
-  let callCount = 0;
-  return () => (++callCount * GOLDEN_RATIO) % 1;
-}
 
 /** Takes a practice exam, and misses its first `mistakeCount` questions about saved items. */
 export async function seedExam(scope: DirectionScope, mistakeCount: number): Promise<void> {
-  const createdExam = await createExam(
-    scope,
-    { kind: 'practice', questionCount: QUESTION_COUNT },
-    createRepeatableRandom(),
-  );
+  const createdExam = await createExam(scope, { kind: 'practice', questionCount: QUESTION_COUNT });
   const exam = createdExam && (await createExamRepository(scope).findExam(createdExam.id));
   if (!exam) throw new Error(`Direction ${scope.direction.id} has too few items for an exam`);
 
