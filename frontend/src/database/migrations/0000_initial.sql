@@ -137,6 +137,7 @@ CREATE TABLE `items` (
 	`surface` text NOT NULL,
 	`match_key` text NOT NULL,
 	`search_text` text NOT NULL,
+	`search_mask` integer DEFAULT -1 NOT NULL,
 	`lemma` text,
 	`reading` text,
 	`meaning` text,
@@ -152,7 +153,7 @@ CREATE TABLE `items` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `items_by_match_key` ON `items` (`direction_id`,`match_key`);--> statement-breakpoint
-CREATE INDEX `items_by_priority` ON `items` (`direction_id`,`kind`,priority DESC,`due_at`,`search_text`);--> statement-breakpoint
+CREATE INDEX `items_by_priority` ON `items` (`direction_id`,`kind`,priority DESC,`due_at`,`search_text`,`search_mask`);--> statement-breakpoint
 CREATE INDEX `items_by_due_time` ON `items` (`direction_id`,`due_at`,`kind`);--> statement-breakpoint
 CREATE INDEX `items_by_priority_expiry` ON `items` (`direction_id`,`priority_expires_at`);--> statement-breakpoint
 CREATE INDEX `items_by_priority_validity` ON `items` (`direction_id`,`priority_valid_from`);--> statement-breakpoint

@@ -13,8 +13,10 @@ export const items = sqliteTable(
     kind: text({ enum: ['phrase', 'word'] }).notNull(),
     surface: text().notNull(),
     matchKey: text().notNull(),
-    /** The surface, lemma, reading, meaning and note, folded by createSearchText. */
+    /** The surface, lemma, reading, meaning and note, folded by createSearchColumns. */
     searchText: text().notNull(),
+    /** The characters of `searchText`, by createSearchMask. The default has every bit, and so excludes no query. */
+    searchMask: integer().notNull().default(-1),
     lemma: text(),
     reading: text(),
     /** Null until the dictionary has been asked, and empty when it had no entry. */
@@ -32,13 +34,14 @@ export const items = sqliteTable(
   },
   (table) => [
     uniqueIndex('items_by_match_key').on(table.directionId, table.matchKey),
-    // With `searchText` in the index, a search reads only the rows that match.
+    // With the search columns in the index, a search reads only the rows that match.
     index('items_by_priority').on(
       table.directionId,
       table.kind,
       sql`priority DESC`,
       table.dueAt,
       table.searchText,
+      table.searchMask,
     ),
     index('items_by_due_time').on(table.directionId, table.dueAt, table.kind),
     index('items_by_priority_expiry').on(table.directionId, table.priorityExpiresAt),

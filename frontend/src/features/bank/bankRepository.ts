@@ -7,8 +7,16 @@ import type { DirectionScope } from '@/database/scope';
 import { refreshPriorities } from '@/features/review/refreshPriorities';
 import { createSearchKey } from '@/text/matchKey';
 
+import { createSearchMask } from './searchText';
+
 export type BankItem = Pick<Item, 'id' | 'surface' | 'meaning' | 'dueAt' | 'lastExamWrongAt'>;
 export type KindCounts = Record<ItemKind, number>;
+
+function matchSearchKey(searchKey: string): SQL {
+  const mask = createSearchMask(searchKey);
+  // Unlike LIKE, instr() has no wildcards.
+  return sql`(${items.searchMask} & ${mask}) = ${mask} AND instr(${items.searchText}, ${searchKey}) > 0`;
+}
 
 /** The queries of the Word Bank list. An empty `query` matches every item. */
 export function createBankRepository(scope: DirectionScope) {
@@ -19,8 +27,7 @@ export function createBankRepository(scope: DirectionScope) {
     return and(
       eq(items.directionId, direction.id),
       eq(items.kind, kind),
-      // Unlike LIKE, instr() has no wildcards.
-      searchKey === '' ? undefined : sql`instr(${items.searchText}, ${searchKey}) > 0`,
+      searchKey === '' ? undefined : matchSearchKey(searchKey),
     );
   }
 

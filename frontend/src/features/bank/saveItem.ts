@@ -11,7 +11,7 @@ import { createMatchKey } from '@/text/matchKey';
 import { createSurface, mergeRanges, type TextRange } from '@/text/ranges';
 import { tokenizeSentence } from '@/text/tokens';
 
-import { createSearchText } from './searchText';
+import { createSearchColumns } from './searchText';
 import { writeItemFields } from './writeItemFields';
 
 /** A sentence, and the line of a material that it comes from, if any. */
@@ -66,7 +66,7 @@ async function insertItem(
       directionId: direction.id,
       kind,
       ...fields,
-      searchText: createSearchText(fields),
+      ...createSearchColumns(fields),
       ...createInitialSchedule(kind, now),
       createdAt: now,
     })

@@ -3,12 +3,12 @@ import { eq } from 'drizzle-orm';
 import type { Queryable } from '@/database/accountDatabase';
 import { type Item, items } from '@/database/schema/items';
 
-import { createSearchText } from './searchText';
+import { createSearchColumns } from './searchText';
 
 /** A field that is undefined stays as it is. */
 export type ItemChanges = Partial<Pick<Item, 'lemma' | 'reading' | 'meaning' | 'note'>>;
 
-/** Stores `changes` with the `searchText` that follows from them. Read `item` in `transaction` too. */
+/** Stores `changes` with the search columns that follow from them. Read `item` in `transaction` too. */
 export async function writeItemFields(
   transaction: Queryable,
   item: Item,
@@ -23,6 +23,6 @@ export async function writeItemFields(
   const fields = { lemma, reading, meaning, note };
   await transaction
     .update(items)
-    .set({ ...fields, searchText: createSearchText({ surface: item.surface, ...fields }) })
+    .set({ ...fields, ...createSearchColumns({ surface: item.surface, ...fields }) })
     .where(eq(items.id, item.id));
 }
