@@ -15,6 +15,8 @@ export default defineConfig({
   globalSetup: './support/serveApp.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The report still lists a test that passes only on its retry, as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
